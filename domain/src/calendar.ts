@@ -1,0 +1,94 @@
+import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { DAY_MS, dueParts, localDateOf, localMoment, type Due } from './dates.ts';
+import type { Fields } from './records.ts';
+
+type Event = Fields<'event'>;
+/** 0 is Sunday. */
+export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+const ALL_DAY_STARTS = '09:00';
+/** iOS keeps only this many pending notifications. */
+export const MAX_SCHEDULED_REMINDERS = 64;
+
+export type AgendaEntry<E, T> = { time: string | null } & ({ event: E } | { task: T });
+
+export interface DueReminder<E> {
+  event: E;
+  /** The day of the occurrence that it is for. */
+  date: string;
+  at: number;
+}
+
+/** The whole weeks that cover a month (`YYYY-MM`). */
+export function monthGrid(month: string, weekStartsOn: Weekday): string[][] {
+  const first = localMoment(`${month}-01`);
+  const span = { start: startOfWeek(first, { weekStartsOn }), end: endOfWeek(endOfMonth(first), { weekStartsOn }) };
+  const days = eachDayOfInterval(span).map(localDateOf);
+  return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
+}
+
+function yearOf(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
+/** An event's dates from one day through another. In a common year, 29 February falls on the 28th. */
+export function occurrencesBetween(event: Pick<Event, 'date' | 'repeatYearly'>, from: string, to: string): string[] {
+  if (!event.repeatYearly) return event.date >= from && event.date <= to ? [event.date] : [];
+  const dates: string[] = [];
+  for (let year = Math.max(yearOf(from), yearOf(event.date)); year <= yearOf(to); year++) {
+    const date = localDateOf(addYears(localMoment(event.date, '12:00'), year - yearOf(event.date)));
+    if (date >= from && date <= to) dates.push(date);
+  }
+  return dates;
+}
+
+/** Events and dated tasks by day. All-day ones come first, then the rest by time. */
+export function agendaBetween<E extends Event, T extends Due>(
+  events: readonly E[],
+  tasks: readonly T[],
+  from: string,
+  to: string,
+): Map<string, AgendaEntry<E, T>[]> {
+  const days = new Map<string, AgendaEntry<E, T>[]>();
+  const add = (date: string, entry: AgendaEntry<E, T>): void => {
+    if (!days.get(date)?.push(entry)) days.set(date, [entry]);
+  };
+  for (const event of events) {
+    for (const date of occurrencesBetween(event, from, to)) add(date, { event, time: event.startTime });
+  }
+  // Wide enough for any zone; it spares working out the local date of every task there is.
+  const [earliest, latest] = [Date.parse(from) - DAY_MS, Date.parse(to) + 2 * DAY_MS];
+  for (const task of tasks) {
+    const due = task.dueAt !== null && task.dueAt >= earliest && task.dueAt <= latest ? dueParts(task) : undefined;
+    if (due && due.date >= from && due.date <= to) add(due.date, { task, time: due.time });
+  }
+  const rank = ({ time }: AgendaEntry<E, T>): number => (time === null ? -1 : Number(time.replace(':', '')));
+  for (const entries of days.values()) entries.sort((a, b) => rank(a) - rank(b));
+  return days;
+}
+
+function reminderTime({ startTime, reminder }: Event, date: string): number {
+  const start = localMoment(date, startTime ?? ALL_DAY_STARTS);
+  // A day before keeps the time on the clock, also across a daylight-saving change.
+  if (reminder === 'day') return addDays(start, -1).getTime();
+  return start.getTime() - (reminder === 'hour' ? DAY_MS / 24 : 0);
+}
+
+/** The nearest reminders after `now`, in this device's zone. */
+export function nextReminders<E extends Event>(events: readonly E[], now: number): DueReminder<E>[] {
+  const today = localDateOf(now);
+  const horizon = (event: E): string => `${Math.max(yearOf(today) + 2, yearOf(event.date))}-12-31`;
+  return events
+    .filter(({ reminder }) => reminder !== 'none')
+    .flatMap((event) =>
+      occurrencesBetween(event, today, horizon(event)).map((date) => ({ event, date, at: reminderTime(event, date) })),
+    )
+    .filter(({ at }) => at > now)
+    .sort((a, b) => a.at - b.at)
+    .slice(0, MAX_SCHEDULED_REMINDERS);
+}

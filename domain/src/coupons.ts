@@ -1,0 +1,19 @@
+import { daysBetween } from './dates.ts';
+import type { Fields } from './records.ts';
+
+const WARNING_DAYS = 3;
+
+export interface CouponStatus {
+  state: 'valid' | 'expiring' | 'expired';
+  /** Calendar days until the expiry day, when there is one. */
+  daysLeft?: number;
+}
+
+type Coupon = Pick<Fields<'shoppingItem'>, 'couponText' | 'couponSaving' | 'couponExpires'>;
+
+export function couponStatus(item: Coupon, today: string): CouponStatus | undefined {
+  if (item.couponExpires === null) return item.couponText || item.couponSaving ? { state: 'valid' } : undefined;
+  const daysLeft = daysBetween(today, item.couponExpires);
+  if (daysLeft < 0) return { state: 'expired', daysLeft };
+  return { state: daysLeft <= WARNING_DAYS ? 'expiring' : 'valid', daysLeft };
+}

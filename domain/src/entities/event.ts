@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { dateSchema, patchOf, requiredText, timeSchema } from '../field-schemas.ts';
+import { TEXT_LIMITS } from '../limits.ts';
+import { Refusal } from '../refusal.ts';
+import type { EntityRules } from '../write/entity-rules.ts';
+
+export const eventFields = z.strictObject({
+  title: requiredText('Title', TEXT_LIMITS.eventTitle),
+  date: dateSchema,
+  startTime: timeSchema.nullable(),
+  endTime: timeSchema.nullable(),
+  repeatYearly: z.boolean(),
+  reminder: z.enum(['none', 'atTime', 'hour', 'day']),
+});
+
+export const eventRules: EntityRules<'event'> = {
+  label: 'event',
+  collection: 'events',
+  createFields: eventFields.partial().required({ title: true, date: true }),
+  patchFields: patchOf(eventFields),
+  defaults: ({ userId, stamp }) => ({
+    startTime: null,
+    endTime: null,
+    repeatYearly: false,
+    reminder: 'none',
+    createdBy: userId,
+    createdAt: stamp,
+  }),
+
+  settle(draft, event, _before, written) {
+    if (event.fields.startTime !== null) return;
+    if (written.endTime) throw new Refusal(400, 'An all-day event has no end time');
+    draft.derive(event, { endTime: null });
+  },
+};

@@ -1,0 +1,123 @@
+import { z } from 'zod';
+import { DAY_MS } from '../dates.ts';
+import { idSchema, instantSchema, noteSchema, orderSchema, patchOf, requiredText } from '../field-schemas.ts';
+import { LIMITS, TEXT_LIMITS } from '../limits.ts';
+import type { Stored } from '../records.ts';
+import { Refusal } from '../refusal.ts';
+import { statusFromSubtasks } from '../subtasks.ts';
+import type { Draft } from '../write/draft.ts';
+import type { EntityRules } from '../write/entity-rules.ts';
+import { audienceOf, followList, requireContainer, requireList } from './placement.ts';
+
+type Task = Stored<'task'>;
+
+export const TOO_MANY_SUBTASKS = `A task can have at most ${LIMITS.subtasksPerTask} subtasks`;
+
+export const taskFields = z.strictObject({
+  listId: idSchema,
+  parentTaskId: idSchema.nullable(),
+  order: orderSchema,
+  title: requiredText('Title', TEXT_LIMITS.taskTitle),
+  note: noteSchema,
+  assigneeId: idSchema.nullable(),
+  dueAt: instantSchema.nullable(),
+  allDay: z.boolean(),
+  showOnCalendar: z.boolean(),
+  status: z.enum(['open', 'done']),
+});
+
+export const taskRules: EntityRules<'task'> = {
+  label: 'task',
+  collection: 'tasks',
+  createFields: taskFields
+    .partial()
+    .required({ title: true })
+    .refine((task) => task.listId ?? task.parentTaskId, 'A task needs a listId or a parentTaskId'),
+  patchFields: patchOf(taskFields),
+  defaults: ({ userId, stamp }) => ({
+    parentTaskId: null,
+    order: stamp,
+    note: '',
+    assigneeId: null,
+    dueAt: null,
+    allDay: false,
+    showOnCalendar: true,
+    status: 'open',
+    doneBy: null,
+    doneAt: null,
+    createdBy: userId,
+    createdAt: stamp,
+  }),
+  holdsRecords: (task) => task.fields.parentTaskId === null,
+
+  review(draft, task, winners, sent) {
+    const followsParent = sent.parentTaskId ?? { ...task.fields, ...winners }.parentTaskId;
+    return [...(followsParent ? ['listId'] : []), ...(winners.status && hasSubtasks(draft, task) ? ['status'] : [])];
+  },
+
+  settle(draft, task, before, written) {
+    const current = (): Task => draft.find('task', task.id) ?? task;
+    const { listId, parentTaskId, status, allDay, dueAt } = task.fields;
+    const moved = !before || listId !== before.fields.listId || parentTaskId !== before.fields.parentTaskId;
+    const ticked = written.status !== undefined && status !== before?.fields.status;
+
+    if (allDay && dueAt !== null && dueAt % DAY_MS !== 0) {
+      throw new Refusal(400, 'An all-day task is due at midnight UTC of its date');
+    }
+    if (moved || written.assigneeId) {
+      const list = requireList(draft, parentTaskId ? requireParent(draft, task).fields.listId : listId, 'task');
+      if (written.assigneeId) checkAssignee(draft, written.assigneeId, list);
+      if (moved) followList(draft, task, list);
+    }
+    if (ticked) markWhoFinished(draft, current());
+    if (ticked || !before) releaseLeaver(draft, current());
+    if (moved || ticked) for (const id of [before?.fields.parentTaskId, parentTaskId]) rollUpLater(draft, id);
+  },
+
+  afterDelete: (draft, task) => rollUpLater(draft, task.fields.parentTaskId),
+};
+
+function hasSubtasks(draft: Draft, task: Task): boolean {
+  return draft.live('task', task.id).length > 0;
+}
+
+function requireParent(draft: Draft, task: Task): Task {
+  const parent = requireContainer(draft, 'task', task.fields.parentTaskId ?? '');
+  if (parent.id === task.id) throw new Refusal(409, 'A task cannot be its own subtask');
+  if (parent.fields.parentTaskId) throw new Refusal(409, 'A subtask cannot have subtasks of its own');
+  if (hasSubtasks(draft, task)) throw new Refusal(409, 'A task with subtasks cannot become a subtask');
+  return parent;
+}
+
+function checkAssignee(draft: Draft, assigneeId: string, list: Stored<'list'>): void {
+  if (!draft.find('member', assigneeId)?.fields.active) {
+    throw new Refusal(409, 'The assignee is not a member of this household');
+  }
+  if ((audienceOf(list) ?? assigneeId) !== assigneeId) {
+    throw new Refusal(409, 'A private task cannot be assigned to someone else');
+  }
+}
+
+function markWhoFinished(draft: Draft, task: Task): void {
+  const { userId, stamp } = draft.context;
+  const isDone = task.fields.status === 'done';
+  draft.derive(task, { doneBy: isDone ? userId : null, doneAt: isDone ? stamp : null });
+}
+
+/** An open task is never left with someone who is gone. */
+export function releaseLeaver(draft: Draft, task: Task): void {
+  const { assigneeId, status } = task.fields;
+  if (assigneeId && status === 'open' && draft.find('member', assigneeId)?.fields.active === false) {
+    draft.derive(task, { assigneeId: null });
+  }
+}
+
+function rollUpLater(draft: Draft, parentId: string | null | undefined): void {
+  if (!parentId) return;
+  draft.finally(parentId, () => {
+    const parent = draft.find('task', parentId);
+    const subtasks = draft.live('task', parentId).map(({ fields }) => fields);
+    if (subtasks.length > LIMITS.subtasksPerTask) throw new Refusal(409, TOO_MANY_SUBTASKS);
+    if (parent?.state === 'live') releaseLeaver(draft, draft.derive(parent, statusFromSubtasks(subtasks) ?? {}));
+  });
+}

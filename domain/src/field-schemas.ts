@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { LIMITS, TEXT_LIMITS } from './limits.ts';
+import { Refusal } from './refusal.ts';
+
+const LAST_INSTANT = Date.UTC(9999, 11, 31);
+
+export function characterCount(text: string): number {
+  return [...text].length;
+}
+
+function limited(schema: z.ZodString, label: string, max: number): z.ZodString {
+  return schema
+    .refine((text) => characterCount(text) <= max, `${label} can be at most ${max} characters`)
+    .refine((text) => !text.includes('\0'), `${label} cannot contain a NUL character`)
+    .meta({ maxLength: max });
+}
+
+export function optionalText(label: string, max: number): z.ZodString {
+  return limited(z.string().trim(), label, max);
+}
+
+export function requiredText(label: string, max: number): z.ZodString {
+  return optionalText(label, max).refine((text) => text !== '', `${label} cannot be blank`);
+}
+
+export function amountSchema(label: string): z.ZodNumber {
+  return z
+    .number()
+    .refine((amount) => amount > 0, `${label} must be more than 0`)
+    .refine((amount) => amount <= LIMITS.amount, `${label} can be at most 100,000`)
+    .refine((amount) => Number(amount.toFixed(2)) === amount, `${label} can have at most two decimals`);
+}
+
+/** Notes keep their outer white space: they save while someone is still typing. */
+export const noteSchema = limited(z.string(), 'Note', TEXT_LIMITS.note);
+export const idSchema = z.uuid().toLowerCase();
+export const instantSchema = z.int().min(0).max(LAST_INSTANT);
+export const dateSchema = z.iso.date();
+export const timeSchema = z.iso.time({ precision: -1 });
+export const orderSchema = z.number().min(-1e15).max(1e15);
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+/** Any of the fields, or `deleted`: true deletes, and false is Undo. */
+export function patchOf(fields: z.ZodObject): z.ZodObject {
+  return fields.extend({ deleted: z.boolean() }).partial();
+}
+
+export function describeIssue(issue: z.core.$ZodIssue): string {
+  if (issue.code === 'custom') return issue.message;
+  if (issue.code === 'unrecognized_keys') return `"${issue.keys[0]?.slice(0, 60)}" is not a field that you can set`;
+  return `${String(issue.path.at(-1) ?? 'Request')}: ${issue.message}`;
+}
+
+/** The message to show beside a field, or nothing when its value is fine. */
+export function problemWith(schema: z.ZodType, value: unknown): string | undefined {
+  const issue = schema.safeParse(value).error?.issues[0];
+  return issue && describeIssue(issue);
+}
+
+export function parseOrRefuse<T>(schema: z.ZodType<T>, value: unknown): T {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  throw new Refusal(400, result.error.issues.slice(0, 1).map(describeIssue).join());
+}

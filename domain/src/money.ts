@@ -1,0 +1,52 @@
+import { amountSchema, parseOrRefuse } from './field-schemas.ts';
+import type { EntityName } from './records.ts';
+import { Refusal } from './refusal.ts';
+
+export type DecimalMark = '.' | ',';
+
+const SIGN = String.raw`(?:[A-Za-z]{0,3}(?!¢)\p{Sc}|[A-Z]{3}|eur|usd|gbp|chf|[Kk]r\.?|Fr\.?|zł|Kč|Ft|lei|円|元)`;
+const CURRENCY_SIGN = new RegExp(String.raw`^${SIGN}\s*|\s*${SIGN}$`, 'u');
+// Thousands in threes, or in India's twos before the last three.
+const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3})$/;
+
+const AMOUNT_FIELDS: Partial<Record<EntityName, string>> = { shoppingItem: 'couponSaving', checkIn: 'amount' };
+
+export function toHundredths(amount: number): number {
+  return Math.round(amount * 100);
+}
+
+export function fromHundredths(hundredths: number): number {
+  return hundredths / 100;
+}
+
+/** Converts a record's amount between the wire's decimals and storage's whole hundredths. */
+export function convertAmount<T extends object>(entity: EntityName, fields: T, convert: (value: number) => number): T {
+  const name = AMOUNT_FIELDS[entity];
+  const value: unknown = name && Reflect.get(fields, name);
+  return name && typeof value === 'number' ? { ...fields, [name]: convert(value) } : fields;
+}
+
+/** Phone keypads type the digits and marks of their language. */
+function toPlainDigits(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.')
+    .replace(/[’٬]/g, "'");
+}
+
+/** Reads an amount as people type it, or refuses with the reason. Only `1,234` and `1.234` depend on the region. */
+export function parseAmount(typed: string, regionMark: DecimalMark, label = 'Amount'): number {
+  const text = toPlainDigits(typed).trim().replace(CURRENCY_SIGN, '');
+  if (text === '') throw new Refusal(400, `Enter the ${label.toLowerCase()}`);
+  if (/^[-−]/.test(text)) throw new Refusal(400, `${label} must be more than 0`);
+
+  const [, head = text, mark, tail = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
+  const groupsThousands = tail.length === 3 && mark !== undefined && (mark !== regionMark || head.includes(mark));
+  const [whole, decimals] = groupsThousands && WHOLE_PART.test(text) ? [text, ''] : [head, tail];
+  const isClear = /\d/.test(text) && WHOLE_PART.test(whole) && !(whole === head && mark && head.includes(mark));
+
+  if (!isClear) throw new Refusal(400, `${label} is unclear. Type it like 1234${regionMark}50`);
+  if (decimals.length > 2) throw new Refusal(400, `${label} can have at most two decimals`);
+  return parseOrRefuse(amountSchema(label), Number(`0${whole.replace(/\D/g, '')}.${decimals}`));
+}

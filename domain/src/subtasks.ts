@@ -1,0 +1,50 @@
+import type { Fields, WithId } from './records.ts';
+
+type Completion = Pick<Fields<'task'>, 'status' | 'doneBy' | 'doneAt'>;
+type Step = Pick<WithId<'task'>, 'id' | 'status' | 'doneAt'>;
+
+export interface Progress {
+  done: number;
+  total: number;
+}
+
+export function progressOf(subtasks: readonly Pick<Step, 'status'>[]): Progress {
+  return { done: subtasks.filter(({ status }) => status === 'done').length, total: subtasks.length };
+}
+
+function finishedLast<T extends Pick<Step, 'doneAt'>>(subtasks: readonly T[]): T[] {
+  const latest = subtasks.reduce((max, { doneAt }) => Math.max(max, doneAt ?? -1), -1);
+  return subtasks.filter(({ doneAt }) => doneAt === latest);
+}
+
+/** A parent's status. With no subtasks there is none, and the task keeps the one it had. */
+export function statusFromSubtasks(subtasks: readonly Completion[]): Completion | undefined {
+  if (subtasks.length === 0) return undefined;
+  if (subtasks.some(({ status }) => status === 'open')) return { status: 'open', doneBy: null, doneAt: null };
+  const last = finishedLast(subtasks);
+  // Sorted so that two people finishing in one millisecond give the same answer everywhere.
+  return {
+    status: 'done',
+    doneBy: last.map(({ doneBy }) => doneBy).sort()[0] ?? null,
+    doneAt: last[0]?.doneAt ?? null,
+  };
+}
+
+/** The one write that a tap on a task's checkbox makes. */
+export function toggleOf(task: Step, subtasks: readonly Step[]): { ids: string[]; status: 'open' | 'done' } {
+  const status = task.status === 'done' ? 'open' : 'done';
+  if (subtasks.length === 0) return { ids: [task.id], status };
+  const targets = status === 'done' ? subtasks.filter((step) => step.status === 'open') : finishedLast(subtasks);
+  return { ids: targets.map(({ id }) => id), status };
+}
+
+// A number is a marker only with its dot or bracket and a space, so "2 coats" and "1.5 litres" keep theirs.
+const LIST_MARKER = /^(?:(?:[-*+–—]|\d{1,3}[.)])(?:\s+|$)|[•◦▪‣·]\s*)?(?:(?:\[[ xX]?\]|[☐☑☒✓✔])\s*)?/;
+
+/** The steps in pasted text: one a line, without bullets, numbering or checkboxes. */
+export function stepsFromText(text: string): string[] {
+  return text
+    .split(/[\r\n\u2028\u2029]+/)
+    .map((line) => line.trim().replace(LIST_MARKER, ''))
+    .filter((line) => line !== '');
+}

@@ -1,0 +1,46 @@
+import type { Stored } from './records.ts';
+import type { Change } from './wire.ts';
+
+/** A record with its places in the household's change feed. */
+export interface Published extends Stored {
+  updatedAt: number;
+  /** The last change that everyone could see: for a record now private, the moment it left their sight. */
+  sharedAt: number | null;
+}
+
+export interface Viewer {
+  userId: string;
+  householdId: string;
+  /** The household's cursor when they joined. */
+  joinedAt: number;
+}
+
+export function isPrivateToOther(record: Stored, userId: string): boolean {
+  return record.privateTo !== null && record.privateTo !== userId;
+}
+
+function isSeenByAll(record: Stored | undefined): boolean {
+  return record?.state === 'live' && record.privateTo === null;
+}
+
+export function publish(after: Stored, before: Published | undefined, updatedAt: number): Published {
+  const sharedAt = isSeenByAll(before) || isSeenByAll(after) ? updatedAt : (before?.sharedAt ?? null);
+  return { ...after, updatedAt, sharedAt };
+}
+
+/** The one rule for who sees a record, in catch-up, on the socket, in answers and in notifications. */
+export function changeFor(record: Published, viewer: Viewer): Change | undefined {
+  const { entity, id } = record;
+  const updatedAt = record.privateTo === viewer.userId ? record.updatedAt : record.sharedAt;
+  if (updatedAt === null) return undefined;
+  if (record.state === 'live' && !isPrivateToOther(record, viewer.userId)) {
+    const identity = entity === 'member' ? {} : { id, householdId: viewer.householdId, updatedAt };
+    return { type: 'change', entity, id, fields: { ...record.fields, ...identity }, updatedAt };
+  }
+  // Someone who joined later never saw the record, so even its id is kept from them.
+  return updatedAt > viewer.joinedAt ? { type: 'change', entity, id, fields: { deleted: true }, updatedAt } : undefined;
+}
+
+export function changesFor(records: readonly Published[], viewer: Viewer): Change[] {
+  return records.flatMap((record) => changeFor(record, viewer) ?? []).sort((a, b) => a.updatedAt - b.updatedAt);
+}

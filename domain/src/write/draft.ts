@@ -1,0 +1,92 @@
+import { isEntity, type EntityName, type Fields, type Stored } from '../records.ts';
+import { RecordLayer, type RecordSource } from './record-layer.ts';
+
+export interface WriteContext {
+  userId: string;
+  /** The write's one stamp. */
+  stamp: number;
+  /** The id for a record that a rule makes, such as a ledger entry. */
+  spareId: string;
+}
+
+export interface RecordEdit {
+  before: Stored | undefined;
+  after: Stored;
+}
+
+/** One write in progress. It leaves its source alone, so a refusal undoes everything. */
+export class Draft {
+  readonly context: WriteContext;
+  private readonly source: RecordSource;
+  private readonly layer: RecordLayer;
+  private readonly lastSteps = new Map<string, () => void>();
+
+  constructor(source: RecordSource, context: WriteContext) {
+    this.source = source;
+    this.context = context;
+    this.layer = new RecordLayer(source);
+  }
+
+  get(id: string): Stored | undefined {
+    return this.layer.get(id);
+  }
+
+  find<E extends EntityName>(entity: E, id: string): Stored<E> | undefined {
+    const record = this.layer.get(id);
+    return isEntity(record, entity) ? record : undefined;
+  }
+
+  childrenOf(containerId: string): Stored[] {
+    return this.layer.childrenOf(containerId);
+  }
+
+  /** The live records in a list or parent, or with no container named, in the entity's own pile. */
+  live<E extends EntityName>(entity: E, containerId: string = entity): Stored<E>[] {
+    return this.childrenOf(containerId).filter(
+      (record): record is Stored<E> => record.entity === entity && record.state === 'live',
+    );
+  }
+
+  put<E extends EntityName>(record: Stored<E>): Stored<E> {
+    this.layer.put(record);
+    return record;
+  }
+
+  insert<E extends EntityName>(entity: E, id: string, fields: Fields<E>): Stored<E> {
+    return this.put({ entity, id, fields, stamps: {}, state: 'live', privateTo: null });
+  }
+
+  /** A change made by a rule always applies, and keeps the later of the field's stamp and the write's. */
+  derive<E extends EntityName>(record: Stored<E>, values: Partial<Fields<E>>): Stored<E> {
+    const changed = changedFields(record.fields, values);
+    if (changed.length === 0) return record;
+    const stamps = { ...record.stamps };
+    for (const name of changed) stamps[name] = Math.max(stamps[name] ?? 0, this.context.stamp);
+    return this.put({ ...record, fields: { ...record.fields, ...values }, stamps });
+  }
+
+  /** Runs a step once, after all of the write's records have changed. */
+  finally(key: string, step: () => void): void {
+    this.lastSteps.set(key, step);
+  }
+
+  finish(): RecordEdit[] {
+    for (const step of this.lastSteps.values()) step();
+    return Array.from(this.layer.own(), (after) => ({ before: this.source.get(after.id), after }));
+  }
+}
+
+export function changedFields(current: object, values: object): string[] {
+  return Object.entries(values).flatMap(([name, value]) => (Reflect.get(current, name) === value ? [] : [name]));
+}
+
+/** Whether an edit needs a new `updatedAt`. A new stamp does: phones stay above stamps by staying above `updatedAt`. */
+export function isNews({ before, after }: RecordEdit): boolean {
+  if (before?.state !== 'live') return after.state === 'live';
+  return (
+    after.state !== 'live' ||
+    after.privateTo !== before.privateTo ||
+    after.stamps !== before.stamps ||
+    after.fields !== before.fields
+  );
+}
