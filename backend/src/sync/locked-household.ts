@@ -1,0 +1,67 @@
+import { Draft, isNews, publish, type Published, type RecordEdit } from '@couples/domain';
+import { randomUUID } from 'node:crypto';
+import type { Transaction } from '../database/database.ts';
+import { RecordLoader } from './record-loader.ts';
+import { saveRecords } from './record-table.ts';
+
+/** What one transaction changed, and the stretch of the household's feed that it fills. */
+export interface Commit {
+  householdId: string;
+  actorId: string;
+  from: number;
+  to: number;
+  edits: (RecordEdit & { after: Published })[];
+}
+
+export interface Revision {
+  userId: string;
+  /** When it was made, if not now. */
+  editedAt?: number;
+  /** The records that it names. */
+  ids?: readonly string[];
+  /** Other records that its rules will probably read. */
+  relatedIds?: readonly string[];
+  rules: (draft: Draft) => void;
+}
+
+/** A household whose row this transaction holds, so that `updatedAt` follows commit order. */
+export class LockedHousehold {
+  constructor(
+    private readonly transaction: Transaction,
+    readonly id: string,
+    public cursor: number,
+    private readonly announce: (commit: Commit) => void,
+  ) {}
+
+  /** Returns every record that the revision named or changed. A refusal is thrown before anything is stored. */
+  async revise({ userId, editedAt = Infinity, ids = [], relatedIds = [], rules }: Revision): Promise<Published[]> {
+    const from = this.cursor;
+    const firstUpdatedAt = Math.max(Date.now(), from + 1);
+    const context = { userId, stamp: Math.min(editedAt, firstUpdatedAt), spareId: randomUUID() };
+    const loader = new RecordLoader(this.transaction, this.id);
+    const touched = await loader.evaluate([...ids, ...relatedIds], () => {
+      const draft = new Draft(loader, context);
+      rules(draft);
+      return draft.finish();
+    });
+
+    const edits: Commit['edits'] = [];
+    const saved = new Map<string, Published>();
+    for (const edit of touched) {
+      const old = loader.get(edit.after.id);
+      const isQuiet = old && !isNews(edit);
+      const after = isQuiet ? { ...old, ...edit.after } : publish(edit.after, old, firstUpdatedAt + edits.length);
+      if (!isQuiet) edits.push({ before: old, after });
+      saved.set(after.id, after);
+    }
+    await saveRecords(this.transaction, this.id, [...saved.values()]);
+
+    if (edits.length > 0) {
+      const to = (this.cursor = firstUpdatedAt + edits.length - 1);
+      await this.transaction.query('UPDATE households SET cursor = ? WHERE id = ?', [to, this.id]);
+      this.transaction.afterCommit(() => this.announce({ householdId: this.id, actorId: userId, from, to, edits }));
+    }
+    const reported = new Set([...ids, ...edits.map(({ after }) => after.id)]);
+    return [...reported].flatMap((id) => saved.get(id) ?? loader.get(id) ?? []);
+  }
+}

@@ -1,0 +1,52 @@
+import { Refusal, type RefusalStatus } from '@couples/domain';
+import type { Sql } from '../database/sql.ts';
+
+/** What a write came to: the ids of its records, never their content, or its refusal. */
+export type Outcome = { ids: string[] } | { status: RefusalStatus; message: string };
+
+export interface Writer {
+  userId: string;
+  displayName: string;
+  householdId: string | null;
+  joinedAt: number;
+  /** Present when the key has been used, so that this write is a repeat. */
+  earlier?: Outcome;
+}
+
+export async function readWriter(sql: Sql, userId: string, key: string | undefined): Promise<Writer | undefined> {
+  const [row] = await sql.query<Writer & { outcome: string | null }>(
+    `SELECT u.id AS "userId", u."displayName", u."householdId", u."joinedAt", r.outcome
+      FROM users u LEFT JOIN receipts r ON r."userId" = u.id AND r.key = ? WHERE u.id = ?`,
+    [key ?? null, userId],
+  );
+  return row?.outcome ? { ...row, earlier: JSON.parse(row.outcome) as Outcome } : row;
+}
+
+/**
+ * Does the work unless this is a repeat. A refusal is returned and not thrown, so that its receipt commits;
+ * the work must therefore refuse before it stores anything.
+ */
+export async function onceOnly(
+  sql: Sql,
+  writer: Writer,
+  key: string | undefined,
+  work: () => Promise<string[]>,
+): Promise<string[] | Refusal> {
+  let outcome = writer.earlier;
+  if (!outcome) {
+    try {
+      outcome = { ids: await work() };
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      outcome = { status: error.status, message: error.message };
+    }
+    const receipt = [writer.userId, key ?? null, JSON.stringify(outcome)];
+    if (key) await sql.query('INSERT INTO receipts ("userId", key, outcome) VALUES (?, ?, ?)', receipt);
+  }
+  return 'ids' in outcome ? outcome.ids : new Refusal(outcome.status, outcome.message);
+}
+
+export function unlessRefused<T>(result: T | Refusal): T {
+  if (result instanceof Refusal) throw result;
+  return result;
+}

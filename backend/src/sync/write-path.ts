@@ -1,0 +1,68 @@
+import {
+  applyWrite,
+  changesFor,
+  ID_IN_USE,
+  idsNamedBy,
+  Refusal,
+  type Published,
+  type Viewer,
+  type Write,
+  type WriteAnswer,
+} from '@couples/domain';
+import { Injectable } from '@nestjs/common';
+import { Subject } from 'rxjs';
+import { notMember, viewerOf } from '../auth/caller.ts';
+import { Database, type Transaction } from '../database/database.ts';
+import { LockedHousehold, type Commit } from './locked-household.ts';
+import { onceOnly, readWriter, unlessRefused } from './receipts.ts';
+import { isIdInOtherHousehold, readRecords } from './record-table.ts';
+
+function idsMentionedIn(write: Write): string[] {
+  const fields = write.op === 'step' ? [] : Object.entries(write.fields);
+  return fields.flatMap(([name, value]) => (name.endsWith('Id') && typeof value === 'string' ? [value] : []));
+}
+
+@Injectable()
+export class WritePath {
+  /** This process's commits, each as soon as it is durable. */
+  readonly commits = new Subject<Commit>();
+
+  constructor(private readonly database: Database) {}
+
+  /** SQLite has no FOR UPDATE, but updating the row takes the lock on both engines. */
+  async lock(transaction: Transaction, householdId: string): Promise<LockedHousehold | undefined> {
+    const [row] = await transaction.query<{ cursor: number }>(
+      'UPDATE households SET cursor = cursor WHERE id = ? RETURNING cursor',
+      [householdId],
+    );
+    return row && new LockedHousehold(transaction, householdId, row.cursor, (commit) => this.commits.next(commit));
+  }
+
+  /** One transaction: membership, repeat check, access, merge, rules. */
+  async submit({ userId, householdId }: Viewer, key: string | undefined, write: Write): Promise<WriteAnswer> {
+    const result = await this.database.transaction(async (transaction) => {
+      const household = await this.lock(transaction, householdId);
+      const writer = await readWriter(transaction, userId, key);
+      if (!household || !writer) throw notMember();
+      const viewer = viewerOf(writer, householdId);
+
+      let records: Published[] | undefined;
+      const ids = await onceOnly(transaction, writer, key, async () => {
+        if (write.op === 'create' && (await isIdInOtherHousehold(transaction, householdId, write.id))) {
+          throw new Refusal(409, ID_IN_USE);
+        }
+        records = await household.revise({
+          userId,
+          editedAt: write.editedAt,
+          ids: idsNamedBy(write),
+          relatedIds: idsMentionedIn(write),
+          rules: (draft) => applyWrite(draft, write),
+        });
+        return records.map(({ id }) => id);
+      });
+      if (ids instanceof Refusal) return ids;
+      return { changes: changesFor(records ?? (await readRecords(transaction, householdId, ids)), viewer) };
+    });
+    return unlessRefused(result);
+  }
+}

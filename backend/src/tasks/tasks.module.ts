@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { collectionController } from '../sync/collection.controller.ts';
+
+@Module({ controllers: [collectionController('task')] })
+export class TasksModule {}
