@@ -1,0 +1,26 @@
+import { compareOrder, type Ordered } from '@couples/domain';
+
+/** Records in display order. Reading after a few changes merges them in, and does not sort the rest again. */
+export class SortedGroup<Item extends Ordered> {
+  private sorted: readonly Item[] = [];
+  private readonly changes = new Map<string, Item | undefined>();
+
+  set(id: string, item: Item | undefined): void {
+    this.changes.set(id, item);
+  }
+
+  /** The same array until something in it changes. */
+  items(): readonly Item[] {
+    if (this.changes.size === 0) return this.sorted;
+    const fresh = [...this.changes.values()].filter((item) => item !== undefined).sort(compareOrder);
+    const merged: Item[] = [];
+    let next = 0;
+    for (const item of this.sorted) {
+      if (this.changes.has(item.id)) continue;
+      for (let early = fresh[next]; early && compareOrder(early, item) < 0; early = fresh[++next]) merged.push(early);
+      merged.push(item);
+    }
+    this.changes.clear();
+    return (this.sorted = merged.concat(fresh.slice(next)));
+  }
+}

@@ -1,0 +1,74 @@
+import type { Client } from '../../../../backend/test/support/client.ts';
+import { createApiClient } from '../../../src/services/api-client';
+import type { QueuedWrite } from '../../../src/sync/outbox';
+import type { Socket } from '../../../src/sync/ports';
+import { Workspace } from '../../../src/sync/workspace';
+import { MemoryStorage } from '../support/memory-storage';
+import type { Network } from './network';
+import type { World } from './world';
+
+const NEVER = new Promise<never>(() => undefined);
+
+/** The app's own sync code, on a phone whose clock may be wrong and whose app may be killed at any write. */
+export class SimulatedPhone {
+  workspace: Workspace | undefined;
+  /** Every write that reached storage, and so must not be lost. */
+  readonly saved = new Map<string, QueuedWrite>();
+  clockError = 0;
+  private writesUntilKill = Infinity;
+  private kill = () => {};
+
+  constructor(
+    readonly client: Client,
+    private readonly world: World,
+    private readonly network: Network,
+    private readonly newId: () => string,
+    readonly stored: Map<string, string>,
+  ) {}
+
+  get identity() {
+    return { userId: this.client.id, householdId: this.client.householdId };
+  }
+
+  killAfter(storageWrites: number) {
+    this.writesUntilKill = storageWrites;
+  }
+
+  /** Closes the app with no warning and opens it again. */
+  async relaunch() {
+    await new Promise(setImmediate);
+    this.kill();
+    await this.launch();
+  }
+
+  async launch() {
+    const { world, network, client } = this;
+    const sockets: Socket[] = [];
+    let isAlive = true;
+    this.kill = () => {
+      [isAlive, this.workspace, this.writesUntilKill] = [false, undefined, Infinity];
+      for (const socket of sockets) socket.close();
+    };
+
+    const storage = new MemoryStorage(this.stored);
+    storage.beforeWrite = (key, value) => {
+      if (isAlive && world.isFaulty && this.writesUntilKill-- <= 0) {
+        this.kill();
+        world.after(world.below(3000), () => this.launch());
+      }
+      if (!isAlive) return NEVER;
+      if (value && key.includes('/queue/')) this.saved.set(JSON.parse(value).key, JSON.parse(value));
+    };
+
+    const api = createApiClient(client.url, client.token, network.adapterFor(client, world.pick([2, 5, 1000])!));
+    const workspace = new Workspace(this.identity, {
+      storage,
+      api: (call) => (isAlive ? api(call).then((reply) => (isAlive ? reply : NEVER)) : NEVER) as never,
+      openSocket: (events) => sockets[sockets.push(network.openSocket(client, events)) - 1],
+      clock: { now: () => world.now + this.clockError, after: (ms, run) => world.after(ms, () => isAlive && run()) },
+      newId: this.newId,
+    });
+    await workspace.open();
+    if (isAlive) this.workspace = workspace;
+  }
+}

@@ -1,0 +1,49 @@
+import type { Change, ChangesPage } from '@couples/domain';
+import { randomUUID } from 'node:crypto';
+import type { Reply } from '../../../src/services/api-client';
+import type { KeyValueStorage, SocketEvents } from '../../../src/sync/ports';
+import { Workspace } from '../../../src/sync/workspace';
+import { offlinePorts } from './offline-ports';
+
+export const IDENTITY = { userId: randomUUID(), householdId: randomUUID() };
+
+export function change(entity: Change['entity'], id: string, updatedAt: number, fields: object) {
+  return { type: 'change', entity, id, updatedAt, fields } as Change;
+}
+
+/** A workspace whose socket replays the messages that a test gives it, and whose requests the test answers. */
+export async function replayed(storage: KeyValueStorage) {
+  let socket: SocketEvents;
+  const calls: { path: string; answer(body: object): void }[] = [];
+  const settle = () => new Promise(setImmediate);
+  const workspace = new Workspace(IDENTITY, {
+    ...offlinePorts(storage),
+    api: ({ path }) =>
+      new Promise<Reply<never>>((resolve) =>
+        calls.push({ path, answer: (body) => resolve({ kind: 'ok', body } as Reply<never>) }),
+      ),
+    openSocket: (events) => ((socket = events), { send() {}, close() {} }),
+  });
+  await workspace.open();
+
+  async function answer(part: string, body: object) {
+    calls.findLast(({ path }) => path.includes(part))!.answer(body);
+    await settle();
+  }
+  return {
+    workspace,
+    calls,
+    answer,
+    emit: (...changes: Change[]) => changes.forEach((each) => socket.onMessage(each)),
+    subscribed: () => socket.onMessage({ type: 'subscribed' }),
+    page: (changes: Change[], more = false) =>
+      answer('/changes', {
+        changes,
+        more,
+        cursor: changes.at(-1)?.updatedAt ?? 0,
+        now: Date.now(),
+        generation: 'g',
+        joinedAt: 0,
+      } satisfies ChangesPage),
+  };
+}
