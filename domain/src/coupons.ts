@@ -11,8 +11,12 @@ export interface CouponStatus {
 
 type Coupon = Pick<Fields<'shoppingItem'>, 'couponText' | 'couponSaving' | 'couponExpires'>;
 
+export function hasCoupon(item: Coupon): boolean {
+  return Boolean(item.couponText || item.couponSaving || item.couponExpires);
+}
+
 export function couponStatus(item: Coupon, today: string): CouponStatus | undefined {
-  if (item.couponExpires === null) return item.couponText || item.couponSaving ? { state: 'valid' } : undefined;
+  if (item.couponExpires === null) return hasCoupon(item) ? { state: 'valid' } : undefined;
   const daysLeft = daysBetween(today, item.couponExpires);
   if (daysLeft < 0) return { state: 'expired', daysLeft };
   return { state: daysLeft <= WARNING_DAYS ? 'expiring' : 'valid', daysLeft };

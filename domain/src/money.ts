@@ -27,7 +27,7 @@ export function convertAmount<T extends object>(entity: EntityName, fields: T, c
 }
 
 /** Phone keypads type the digits and marks of their language. */
-function toPlainDigits(typed: string): string {
+export function toPlainDigits(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))

@@ -12,6 +12,8 @@ const LIGHT = {
   danger: '#B3261E',
   warning: '#FFD98A',
   onWarning: '#5A3A00',
+  faded: '#E4E2DF',
+  onFaded: '#55524E',
   scrim: '#33230F66',
   water: '#D3E4E8',
 };
@@ -35,6 +37,8 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     danger: '#FF9A90',
     warning: '#5C4100',
     onWarning: '#FFD98A',
+    faded: '#3F3E3C',
+    onFaded: '#C9C6C1',
     scrim: '#000000A6',
     water: '#16232A',
   },

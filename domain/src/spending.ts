@@ -20,6 +20,8 @@ export interface Total {
 export interface VenueSpend {
   key: string;
   name: string;
+  /** From the server's venue table, and not named by the household. */
+  isListed: boolean;
   /** Absent when none of its check-ins has coordinates. */
   place: Coordinates | undefined;
   visits: number;
@@ -65,6 +67,7 @@ function byVenue(checkIns: readonly CheckIn[]): VenueSpend[] {
   return Array.from(groups, ([key, visits]) => ({
     key,
     name: visits[0].venueName,
+    isListed: visits[0].venueId !== null,
     place: visits.map(placeOf).find(Boolean),
     visits: visits.length,
     lastVisitAt: visits[0].createdAt,

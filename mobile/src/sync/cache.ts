@@ -53,7 +53,7 @@ export class Cache {
     const { storage } = this.ports;
     try {
       const pairs = await storage.multiGet(await keysUnder(storage, this.prefix));
-      const stored = pairs.map(([key, text]) => [key.slice(this.prefix.length), JSON.parse(text ?? '')]);
+      const stored = pairs.map(([key, text]) => [key.slice(this.prefix.length), JSON.parse(text ?? '') as unknown]);
       const { index, ...buckets } = Object.fromEntries(stored) as Record<string, unknown>;
       if (index) this.restore(index as Index, buckets as Record<string, Bucket>);
     } catch {

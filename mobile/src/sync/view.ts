@@ -35,7 +35,7 @@ function groupsOf(record: AnyShown | undefined): string[] {
 
 /** What the screens read. Its work follows the number of changed records, not the size of the household. */
 export class View {
-  onParentCompleted: ((id: string) => void) | undefined;
+  private parentListener: ((id: string) => void) | undefined;
   private readonly shown = new Map<string, AnyShown>();
   private readonly groups = new Map<string, SortedGroup<AnyShown>>();
 
@@ -61,6 +61,12 @@ export class View {
     return isPrivate(this.overlay.records, id);
   }
 
+  /** Tells of a parent as it completes, before the screens read it. Returns a function that stops. */
+  onParentCompleted(listener: (id: string) => void): () => void {
+    this.parentListener = listener;
+    return () => (this.parentListener = undefined);
+  }
+
   refresh(overlay: Overlay, ids: Iterable<string>): void {
     this.overlay = overlay;
     const relatives = new Set<string>();
@@ -83,7 +89,7 @@ export class View {
     if (old && fresh && changedFields(old, fresh).length === 0) return old;
 
     if (old?.entity === 'task' && fresh?.entity === 'task' && old.status === 'open' && fresh.status === 'done') {
-      if (fresh.total > 0) this.onParentCompleted?.(id);
+      if (fresh.total > 0) this.parentListener?.(id);
     }
     if (fresh) this.shown.set(id, fresh);
     else this.shown.delete(id);

@@ -60,7 +60,6 @@ export class Workspace {
   }));
   readonly view: View;
   readonly outbox: Outbox;
-  onNotification: ((message: NotificationMessage) => void) | undefined;
 
   private readonly replica: Replica;
   private readonly cache: Cache;
@@ -69,6 +68,8 @@ export class Workspace {
   private readonly saveTimer: Timer;
   private readonly replayTimer: Timer;
   private readonly staleIds = new Set<string>();
+  private readonly unheard: NotificationMessage[] = [];
+  private notify: ((message: NotificationMessage) => void) | undefined;
   private overlay: Overlay;
   private isStopped = false;
 
@@ -98,7 +99,7 @@ export class Workspace {
     });
     this.receiver = new Receiver(ports, identity.householdId, this.replica, {
       onProgress: () => this.absorb(),
-      onNotification: (message) => this.onNotification?.(message),
+      onNotification: (message) => (this.notify ? this.notify(message) : this.unheard.push(message)),
       onReachability: (canReceive) => {
         if (canReceive && !this.store.getState().canReceive) this.sender.nudge();
         this.report({ canReceive });
@@ -121,6 +122,13 @@ export class Workspace {
     await this.outbox.load();
     this.replay();
     this.sender.nudge();
+  }
+
+  /** The summary of what was missed can come before the screens are up, so it waits for them. */
+  onNotification(listener: (message: NotificationMessage) => void): () => void {
+    this.notify = listener;
+    for (const message of this.unheard.splice(0)) listener(message);
+    return () => (this.notify = undefined);
   }
 
   /** The server's time, as nearly as this phone knows it. */

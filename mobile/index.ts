@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import './src/services/start-up';
+import { App } from './src/App';
+
+registerRootComponent(App);

@@ -1,0 +1,37 @@
+import type { RefObject } from 'react';
+import {
+  AccessibilityInfo,
+  type GestureResponderEvent,
+  type PressableProps,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+
+// What a phone does by itself and a browser has to be told. The work is in the web twin.
+
+export function usePressQuirks(_props: PressableProps): Partial<PressableProps> {
+  return {};
+}
+
+/** Return submits a multi-line field and keeps the cursor. */
+export function useSubmitOnReturn(submit: () => void): TextInputProps {
+  return { submitBehavior: 'submit', onSubmitEditing: submit };
+}
+
+export function useAutoHeight(_input: RefObject<unknown>, _text: string): TextInputProps {
+  return {};
+}
+
+export function isFromPointer(_event: GestureResponderEvent): boolean {
+  return true;
+}
+
+export const DRAG_HANDLE_STYLE: ViewStyle = {};
+
+export function useRowRemeasuring(_rows: readonly string[]): { style?: ViewStyle; onContentSizeChange?: () => void } {
+  return {};
+}
+
+export function announce(text: string): void {
+  AccessibilityInfo.announceForAccessibility(text);
+}

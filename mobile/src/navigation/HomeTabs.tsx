@@ -1,0 +1,52 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { useNotifications } from '../notifications/useNotifications';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { ShoppingScreen } from '../screens/shopping/ShoppingScreen';
+import { SpendingScreen } from '../screens/spending/SpendingScreen';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { WishesScreen } from '../screens/wishes/WishesScreen';
+import { useColors } from '../theme/theme';
+import { SIZE, SPACE, TYPE } from '../theme/tokens';
+import type { TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const TABS: [name: keyof TabRoutes, icon: IconName, screen: ComponentType][] = [
+  ['Tasks', 'check-circle', TasksScreen],
+  ['Shopping', 'shopping-cart', ShoppingScreen],
+  ['Spending', 'map-pin', SpendingScreen],
+  ['Wishes', 'gift', WishesScreen],
+  ['Calendar', 'calendar', CalendarScreen],
+];
+
+export function HomeTabs(): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  useNotifications();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarActiveTintColor: colors.action,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: TYPE.tag,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: SIZE.field + SPACE.xs + bottom },
+      }}
+    >
+      {TABS.map(([name, icon, screen]) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{ tabBarIcon: ({ focused }) => <Icon name={icon} tone={focused ? 'action' : 'muted'} /> }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,67 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { EventEditorScreen } from '../screens/calendar/EventEditorScreen';
+import { HouseholdSetupScreen } from '../screens/household/HouseholdSetupScreen';
+import { ListDetailScreen } from '../screens/lists/ListDetailScreen';
+import { ListsScreen } from '../screens/lists/ListsScreen';
+import { NewListScreen } from '../screens/lists/NewListScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ItemDetailScreen } from '../screens/shopping/ItemDetailScreen';
+import { CheckInEditorScreen } from '../screens/spending/CheckInEditorScreen';
+import { CheckInScreen } from '../screens/spending/CheckInScreen';
+import { VenueHistoryScreen } from '../screens/spending/VenueHistoryScreen';
+import { NoLongerMemberScreen, SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
+import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
+import { WishDetailScreen } from '../screens/wishes/WishDetailScreen';
+import { WishEditorScreen } from '../screens/wishes/WishEditorScreen';
+import { useSyncState } from '../sync/hooks';
+import { HomeTabs } from './HomeTabs';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const OPTIONS = { headerShown: false };
+
+export function EntryStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={OPTIONS}>
+      {isSignedIn ? (
+        <Stack.Screen name="HouseholdSetup" component={HouseholdSetupScreen} />
+      ) : (
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+export function HouseholdStack(): ReactNode {
+  const isOut = useSyncState(({ ended }) => ended === 'notMember');
+  return (
+    <Stack.Navigator screenOptions={OPTIONS}>
+      {isOut ? (
+        <Stack.Screen name="NoLongerMember" component={NoLongerMemberScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen name="TaskDetail" component={TaskDetailScreen} getId={({ params }) => params.id} />
+          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} getId={({ params }) => params.id} />
+          <Stack.Screen name="Lists" component={ListsScreen} />
+          <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+          <Stack.Screen name="NewList" component={NewListScreen} />
+          <Stack.Screen name="CheckIn" component={CheckInScreen} />
+          <Stack.Screen name="CheckInEditor" component={CheckInEditorScreen} />
+          <Stack.Screen name="VenueHistory" component={VenueHistoryScreen} />
+          <Stack.Screen name="WishDetail" component={WishDetailScreen} getId={({ params }) => params.id} />
+          <Stack.Screen name="WishEditor" component={WishEditorScreen} />
+          <Stack.Screen
+            name="EventEditor"
+            component={EventEditorScreen}
+            getId={({ params }) => JSON.stringify(params)}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

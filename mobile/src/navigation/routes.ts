@@ -1,0 +1,35 @@
+import type { ListKind } from '@couples/domain';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = Record<'Tasks' | 'Shopping' | 'Spending' | 'Wishes' | 'Calendar', undefined>;
+
+export type StackRoutes = {
+  SignIn: undefined;
+  HouseholdSetup: undefined;
+  NoLongerMember: undefined;
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  TaskDetail: { id: string };
+  ItemDetail: { id: string };
+  Lists: { kind: ListKind };
+  ListDetail: { id: string };
+  NewList: { kind: ListKind };
+  CheckIn: undefined;
+  CheckInEditor: { id: string };
+  VenueHistory: { venueKey: string };
+  WishDetail: { id: string };
+  WishEditor: { id?: string };
+  EventEditor: { id: string } | { date: string };
+  Settings: undefined;
+  SyncStatus: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- this is how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,66 @@
+import { agendaBetween, monthGrid } from '@couples/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { Button } from '../../components/Button';
+import { Label } from '../../components/Label';
+import { TabScreen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { useToday } from '../../components/useNow';
+import { formatDate, REGION } from '../../services/region';
+import { useRecords, useViewList } from '../../sync/hooks';
+import { CALENDAR_TASKS, type Shown, type View } from '../../sync/view';
+import { layout, VIRTUALISED } from '../../theme/layout';
+import { AgendaRow, type Entry } from './components/AgendaRow';
+import { MonthGrid } from './components/MonthGrid';
+
+function calendarTasks(view: View): Shown<'task'>[] {
+  return view.within('task', CALENDAR_TASKS).filter(({ id }) => view.get('task', id));
+}
+
+const keyOf = (entry: Entry): string => ('event' in entry ? entry.event : entry.task).id;
+
+export function CalendarScreen(): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [picked, setPicked] = useState<string>();
+  const chosen = picked ?? today;
+  const month = chosen.slice(0, 7);
+  const events = useRecords('event');
+  const tasks = useViewList(calendarTasks);
+  const weeks = useMemo(() => monthGrid(month, REGION.weekStartsOn), [month]);
+  const days = useMemo(
+    () => agendaBetween(events, tasks, weeks[0]?.[0] ?? '', weeks.at(-1)?.at(-1) ?? ''),
+    [events, tasks, weeks],
+  );
+
+  return (
+    <TabScreen
+      footer={
+        <Button icon="plus" label="Add event" onPress={() => navigation.navigate('EventEditor', { date: chosen })} />
+      }
+    >
+      <FlatList
+        {...VIRTUALISED}
+        data={days.get(chosen)}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <AgendaRow entry={item} />}
+        contentContainerStyle={layout.list}
+        ListHeaderComponent={
+          <>
+            <MonthGrid
+              weeks={weeks}
+              chosen={chosen}
+              countOn={(date) => days.get(date)?.length ?? 0}
+              onChoose={setPicked}
+            />
+            <SectionHeading title={formatDate('full', chosen)} />
+          </>
+        }
+        ListEmptyComponent={
+          <Label tone="muted">Nothing on this day. Add an event, or give a task this due date.</Label>
+        }
+      />
+    </TabScreen>
+  );
+}

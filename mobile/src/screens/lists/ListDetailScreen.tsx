@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { othersIn } from '../../components/audience-wording';
+import { AutoSaveField } from '../../components/AutoSaveField';
+import { Button } from '../../components/Button';
+import { Card, CardRow } from '../../components/Card';
+import { confirm } from '../../components/dialogs';
+import { GoneScreen } from '../../components/GoneScreen';
+import { FormScroll, StackScreen } from '../../components/Screen';
+import { attempt } from '../../components/toasts';
+import { counted } from '../../components/wording';
+import type { ScreenProps } from '../../navigation/routes';
+import { deleteRecords, patchRecords } from '../../sync/edits';
+import { useMemberName, useRecord, useWorkspace } from '../../sync/hooks';
+import type { Shown } from '../../sync/view';
+import type { Workspace } from '../../sync/workspace';
+import { SharingSwitch } from './SharingSwitch';
+
+function contentsOf({ view }: Workspace, list: Shown<'list'>): string {
+  const count = view.within(list.kind === 'task' ? 'task' : 'shoppingItem', list.id).length;
+  return count > 0
+    ? `“${list.name}” and its ${counted(count, list.kind === 'task' ? 'task' : 'item')}`
+    : `“${list.name}”`;
+}
+
+function askToSetSharing(workspace: Workspace, list: Shown<'list'>, shared: boolean): void {
+  const [others, contents] = [othersIn(workspace), contentsOf(workspace, list)];
+  const unassigned = list.kind === 'task' ? ' Tasks assigned to them become unassigned.' : '';
+  confirm({
+    title: shared ? 'Share this list?' : 'Make this list private?',
+    message: shared
+      ? `${others} will see ${contents}.`
+      : `${others} will lose sight of ${contents}, including what they added.${unassigned}`,
+    action: shared ? 'Share list' : 'Make private',
+    isSafe: true,
+    onConfirm: () => attempt(() => patchRecords(workspace, 'list', [list.id], { shared })),
+  });
+}
+
+export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'>): ReactNode {
+  const workspace = useWorkspace();
+  const list = useRecord('list', route.params.id);
+  const owner = useMemberName(list?.ownerId);
+  if (!list) return <GoneScreen title="List" canBePrivate />;
+
+  const askToDelete = (): void =>
+    confirm({
+      title: 'Delete this list?',
+      message: `${contentsOf(workspace, list)} will be deleted${list.shared ? ' for everyone' : ''}.`,
+      action: 'Delete list',
+      onConfirm() {
+        navigation.goBack();
+        attempt(() => deleteRecords(workspace, 'list', [list.id]));
+      },
+    });
+
+  return (
+    <StackScreen title="List">
+      <FormScroll>
+        <AutoSaveField record={list} name="name" label="List name" value={list.name} returnKeyType="done" />
+        <Card>
+          {list.ownerId === workspace.identity.userId ? (
+            <SharingSwitch isShared={list.shared} onChange={(shared) => askToSetSharing(workspace, list, shared)} />
+          ) : (
+            <CardRow
+              icon="users"
+              title="Shared with the household"
+              detail={`Only ${owner}, who made it, can make it private`}
+            />
+          )}
+        </Card>
+        <Button kind="danger" label="Delete list" onPress={askToDelete} />
+      </FormScroll>
+    </StackScreen>
+  );
+}

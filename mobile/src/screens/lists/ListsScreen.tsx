@@ -1,0 +1,47 @@
+import type { ListKind } from '@couples/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { PendingMark } from '../../components/Icon';
+import { useLists } from '../../components/ListChooser';
+import { StackScreen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import type { ScreenProps } from '../../navigation/routes';
+import { layout } from '../../theme/layout';
+
+function ListsOfKind({ kind, title }: { kind: ListKind; title: string }): ReactNode {
+  const navigation = useNavigation();
+  const { lists } = useLists(kind);
+  return (
+    <>
+      <SectionHeading title={title} count={lists.length} />
+      {lists.map((list) => (
+        <ListCard
+          key={list.id}
+          icon={list.shared ? 'users' : 'lock'}
+          title={list.name}
+          detail={list.shared ? 'Shared' : 'Private'}
+          onPress={() => navigation.navigate('ListDetail', { id: list.id })}
+        >
+          <PendingMark of={list} />
+        </ListCard>
+      ))}
+    </>
+  );
+}
+
+export function ListsScreen({ navigation, route }: ScreenProps<'Lists'>): ReactNode {
+  return (
+    <StackScreen
+      title="Lists"
+      footer={<Button icon="plus" label="New list" onPress={() => navigation.navigate('NewList', route.params)} />}
+    >
+      <ScrollView contentContainerStyle={layout.list}>
+        <ListsOfKind kind="task" title="Task lists" />
+        <ListsOfKind kind="shopping" title="Shopping lists" />
+      </ScrollView>
+    </StackScreen>
+  );
+}

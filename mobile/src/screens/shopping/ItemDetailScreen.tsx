@@ -1,0 +1,75 @@
+import { parseAmount } from '@couples/domain';
+import type { ReactNode } from 'react';
+import { AutoSaveField } from '../../components/AutoSaveField';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { GoneScreen } from '../../components/GoneScreen';
+import { PendingMark } from '../../components/Icon';
+import { MomentRow } from '../../components/MomentRow';
+import { FormScroll, StackScreen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { attempt, attemptWithUndo } from '../../components/toasts';
+import { useToday } from '../../components/useNow';
+import type { ScreenProps } from '../../navigation/routes';
+import { amountText, REGION } from '../../services/region';
+import { deleteRecords, patchRecords } from '../../sync/edits';
+import { useRecord, useWorkspace } from '../../sync/hooks';
+import { CouponBadge } from './components/CouponBadge';
+
+const textOrNull = (text: string): string | null => text.trim() || null;
+const savingOrNull = (text: string): number | null =>
+  text.trim() ? parseAmount(text, REGION.decimalMark, 'Saving') : null;
+
+export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>): ReactNode {
+  const workspace = useWorkspace();
+  const item = useRecord('shoppingItem', route.params.id);
+  const today = useToday();
+  if (!item) return <GoneScreen title="Item" canBePrivate />;
+
+  const setExpiry = (couponExpires: string | null): unknown =>
+    attempt(() => patchRecords(workspace, 'shoppingItem', [item.id], { couponExpires }));
+
+  const remove = (): void => {
+    navigation.goBack();
+    attemptWithUndo(`Deleted “${item.name}”`, () => deleteRecords(workspace, 'shoppingItem', [item.id]));
+  };
+
+  return (
+    <StackScreen title="Item" actions={<PendingMark of={item} />}>
+      <FormScroll>
+        <AutoSaveField record={item} name="name" label="Name" value={item.name} isWrappingLine />
+        <AutoSaveField record={item} name="quantity" label="Quantity" value={item.quantity} />
+        <AutoSaveField record={item} name="note" label="Note" value={item.note} multiline />
+        <SectionHeading title="Coupon">
+          <CouponBadge item={item} />
+        </SectionHeading>
+        <AutoSaveField
+          record={item}
+          name="couponText"
+          label="Coupon description"
+          value={item.couponText ?? ''}
+          parse={textOrNull}
+          isWrappingLine
+        />
+        <AutoSaveField
+          record={item}
+          name="couponSaving"
+          label="Saving"
+          value={amountText(item.couponSaving)}
+          parse={savingOrNull}
+          inputMode="decimal"
+        />
+        <Card>
+          <MomentRow
+            label="Expiry date"
+            mode="date"
+            value={item.couponExpires}
+            onChange={setExpiry}
+            optional={{ startsAs: today, onClear: () => setExpiry(null) }}
+          />
+        </Card>
+        <Button kind="danger" label="Delete item" onPress={remove} />
+      </FormScroll>
+    </StackScreen>
+  );
+}

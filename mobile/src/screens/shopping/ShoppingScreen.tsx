@@ -1,0 +1,105 @@
+import { parseOrRefuse, shoppingItemFields } from '@couples/domain';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListChooser, ListsButton, NoLists, useLists } from '../../components/ListChooser';
+import { QuickAdd } from '../../components/QuickAdd';
+import { TabScreen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { attemptWithUndo, showToast } from '../../components/toasts';
+import { useReveal } from '../../components/useReveal';
+import { counted } from '../../components/wording';
+import { createRecord, deleteRecords } from '../../sync/edits';
+import { useView, useViewList, useWorkspace } from '../../sync/hooks';
+import type { Shown, View } from '../../sync/view';
+import { layout, VIRTUALISED } from '../../theme/layout';
+import { ItemRow } from './components/ItemRow';
+
+const HEADINGS = { toBuy: 'To buy', inCart: 'In cart' };
+const keyOf = (row: string): string => row;
+
+function idsIn(view: View, listId: string, bought: boolean): string[] {
+  return view
+    .within('shoppingItem', listId)
+    .filter((item) => item.bought === bought)
+    .map(({ id }) => id);
+}
+
+function buildRows(view: View, listId: string): string[] {
+  const [toBuy, inCart] = [idsIn(view, listId, false), idsIn(view, listId, true)];
+  if (inCart.length > 0) return [HEADINGS.toBuy].concat(toBuy, HEADINGS.inCart, inCart);
+  return toBuy.length > 0 ? [HEADINGS.toBuy].concat(toBuy) : [];
+}
+
+function Heading({ listId, bought }: { listId: string; bought: boolean }): ReactNode {
+  const workspace = useWorkspace();
+  const count = useView((view) =>
+    view.within('shoppingItem', listId).reduce((sum, item) => sum + Number(item.bought === bought), 0),
+  );
+  const clear = (): void =>
+    attemptWithUndo(`Cleared ${counted(count, 'item')}`, () =>
+      deleteRecords(workspace, 'shoppingItem', idsIn(workspace.view, listId, true)),
+    );
+  if (!bought) return <SectionHeading title={HEADINGS.toBuy} count={count} />;
+  return (
+    <SectionHeading title={HEADINGS.inCart} count={count} tone="done">
+      <Button kind="link" label="Clear bought" onPress={clear} />
+    </SectionHeading>
+  );
+}
+
+export function ShoppingScreen(): ReactNode {
+  const workspace = useWorkspace();
+  const { chosen } = useLists('shopping');
+  const listId = chosen?.id ?? '';
+  const rows = useViewList(useCallback((view: View) => buildRows(view, listId), [listId]));
+  const { listProps, reveal } = useReveal(rows);
+
+  const renderRow = useCallback(
+    ({ item }: { item: string }): ReactElement =>
+      Object.values(HEADINGS).includes(item) ? (
+        <Heading listId={listId} bought={item === HEADINGS.inCart} />
+      ) : (
+        <ItemRow id={item} />
+      ),
+    [listId],
+  );
+
+  function add(list: Shown<'list'>, lines: string[]): void {
+    const names = lines.map((line) => parseOrRefuse(shoppingItemFields.shape.name, line));
+    const ids = names.map((name) => createRecord(workspace, 'shoppingItem', { listId: list.id, name }));
+    reveal(ids.at(-1), () => showToast(`Added to “${list.name}”`));
+  }
+
+  return (
+    <TabScreen
+      actions={<ListsButton kind="shopping" />}
+      footer={
+        chosen && (
+          <>
+            <ListChooser kind="shopping" />
+            <QuickAdd label="Add an item" draftKey="shopping" onAdd={(lines) => add(chosen, lines)} />
+          </>
+        )
+      }
+    >
+      <FlatList
+        {...VIRTUALISED}
+        {...listProps}
+        key={listId}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        contentContainerStyle={layout.list}
+        ListEmptyComponent={
+          chosen ? (
+            <EmptyState icon="shopping-cart" title="Nothing to buy" hint={`Type below to add to “${chosen.name}”.`} />
+          ) : (
+            <NoLists kind="shopping" />
+          )
+        }
+      />
+    </TabScreen>
+  );
+}

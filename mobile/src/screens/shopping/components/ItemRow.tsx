@@ -1,0 +1,63 @@
+import { hasCoupon } from '@couples/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { TickMark } from '../../../components/Checkbox';
+import { PendingMark } from '../../../components/Icon';
+import { Label, NotePreview } from '../../../components/Label';
+import { attempt } from '../../../components/toasts';
+import { Touchable } from '../../../components/Touchable';
+import { patchRecords } from '../../../sync/edits';
+import { useRecord, useWorkspace } from '../../../sync/hooks';
+import { layout } from '../../../theme/layout';
+import { SIZE, SPACE } from '../../../theme/tokens';
+import { CouponBadge } from './CouponBadge';
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  toggle: { minHeight: SIZE.field, gap: SPACE.md, paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
+  quantity: { maxWidth: '35%', textAlign: 'right' },
+  coupon: { alignSelf: 'flex-start', marginTop: -SPACE.sm, marginLeft: SIZE.field, marginRight: SPACE.lg },
+});
+
+export const ItemRow = memo(function ItemRow({ id }: { id: string }): ReactNode {
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const item = useRecord('shoppingItem', id);
+  if (!item) return null;
+
+  const open = (): void => navigation.navigate('ItemDetail', { id });
+  const toggle = (): unknown => attempt(() => patchRecords(workspace, 'shoppingItem', [id], { bought: !item.bought }));
+  return (
+    <Card testID="item" style={layout.listRow}>
+      <View style={styles.line}>
+        <Touchable
+          role="checkbox"
+          aria-checked={item.bought}
+          onPress={toggle}
+          style={[layout.row, layout.grow, styles.toggle]}
+        >
+          <TickMark isTicked={item.bought} />
+          <View style={layout.grow}>
+            <Label isStruck={item.bought}>{item.name}</Label>
+            <NotePreview note={item.note} />
+          </View>
+          <PendingMark of={item} />
+          {item.quantity !== '' && (
+            <Label kind="meta" style={styles.quantity}>
+              {item.quantity}
+            </Label>
+          )}
+        </Touchable>
+        <IconButton icon="chevron-right" tone="muted" label={`Details of ${item.name}`} onPress={open} />
+      </View>
+      {hasCoupon(item) && (
+        <Touchable onPress={open} style={styles.coupon}>
+          <CouponBadge item={item} />
+        </Touchable>
+      )}
+    </Card>
+  );
+});

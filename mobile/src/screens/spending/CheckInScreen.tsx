@@ -1,0 +1,78 @@
+import { UNNAMED_PLACE, type Place } from '@couples/domain';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Field, type InputHandle } from '../../components/Field';
+import { FormScroll, StackScreen } from '../../components/Screen';
+import { attempt } from '../../components/toasts';
+import { useForm } from '../../components/useForm';
+import { REGION } from '../../services/region';
+import { createRecord, patchRecords } from '../../sync/edits';
+import { useWorkspace } from '../../sync/hooks';
+import { TYPE } from '../../theme/tokens';
+import { readCheckIn } from './check-in-form';
+import { NearbyPlaces } from './components/NearbyPlaces';
+import { useSurroundings } from './hooks/useSurroundings';
+
+export function CheckInScreen(): ReactNode {
+  const workspace = useWorkspace();
+  const form = useForm({ amount: '', venueName: '', note: '' });
+  const surroundings = useSurroundings();
+  const [lastPicked, setPicked] = useState<Place>();
+  const picked = lastPicked?.name === form.values.venueName ? lastPicked : undefined;
+  const amountField = useRef<InputHandle>(null);
+  const nameField = useRef<InputHandle>(null);
+  const hasStartedTyping = useRef(false);
+
+  const hasNothingToPick = surroundings.venueSearch !== 'running' && surroundings.places.length === 0;
+  useEffect(() => {
+    if (hasNothingToPick && !hasStartedTyping.current) nameField.current?.focus();
+  }, [hasNothingToPick]);
+
+  function pick(place: Place): void {
+    setPicked(place);
+    form.set({ venueName: place.name });
+    if (form.values.amount === '') amountField.current?.focus();
+  }
+
+  function save(): void {
+    const typed = readCheckIn(form);
+    if (!typed) return void (form.values.amount.trim() === '' && amountField.current?.focus());
+    const { here, locating } = surroundings;
+    const where = picked
+      ? { venueId: picked.venueId, lat: picked.lat, lon: picked.lon }
+      : typeof here === 'object' && here;
+    const id = attempt(() => createRecord(workspace, 'checkIn', { ...typed, ...where, currency: REGION.currency }));
+    if (!id) return;
+    // Saving never waits for a fix. One that comes afterwards adds the pin.
+    if (!here)
+      void locating.then(
+        (found) => typeof found === 'object' && attempt(() => patchRecords(workspace, 'checkIn', [id], found)),
+      );
+    form.close();
+  }
+
+  const onFocus = (): void => void (hasStartedTyping.current = true);
+  return (
+    <StackScreen title="Check in" footer={<Button label="Save check-in" onPress={save} />}>
+      <FormScroll>
+        <Field
+          ref={amountField}
+          label={`Amount (${REGION.currency})`}
+          inputMode="decimal"
+          style={TYPE.title}
+          onFocus={onFocus}
+          {...form.bind('amount')}
+        />
+        <Field label="Note (optional)" multiline onFocus={onFocus} {...form.bind('note')} />
+        <Field
+          ref={nameField}
+          label="Place name"
+          placeholder={UNNAMED_PLACE}
+          autoCapitalize="words"
+          {...form.bind('venueName')}
+        />
+        <NearbyPlaces {...surroundings} picked={picked} onPick={pick} />
+      </FormScroll>
+    </StackScreen>
+  );
+}

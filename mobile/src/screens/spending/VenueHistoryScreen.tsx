@@ -1,0 +1,57 @@
+import { totalsOf, venueKeyOf } from '@couples/domain';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { ListCard } from '../../components/Card';
+import { PendingMark } from '../../components/Icon';
+import { StackScreen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { counted } from '../../components/wording';
+import type { ScreenProps } from '../../navigation/routes';
+import { formatInstant, formatMoney, formatTotals } from '../../services/region';
+import { useMemberName, useRecords, useWorkspace } from '../../sync/hooks';
+import type { Shown } from '../../sync/view';
+import { layout, VIRTUALISED } from '../../theme/layout';
+import { OsmCredit } from './components/OsmCredit';
+
+function VisitRow({ visit }: { visit: Shown<'checkIn'> }): ReactNode {
+  const navigation = useNavigation();
+  const isOwn = useWorkspace().identity.userId === visit.userId;
+  return (
+    <ListCard
+      title={formatInstant(visit.createdAt)}
+      detail={[useMemberName(visit.userId), visit.note.trim()].filter(Boolean).join(' · ')}
+      value={formatMoney(visit)}
+      onPress={isOwn ? () => navigation.navigate('CheckInEditor', { id: visit.id }) : undefined}
+    >
+      <PendingMark of={visit} />
+    </ListCard>
+  );
+}
+
+export function VenueHistoryScreen({ route: { params }, navigation }: ScreenProps<'VenueHistory'>): ReactNode {
+  const checkIns = useRecords('checkIn');
+  const visits = useMemo(
+    () => checkIns.filter((checkIn) => venueKeyOf(checkIn) === params.venueKey).reverse(),
+    [checkIns, params],
+  );
+  const [latest] = visits;
+  // Its last check-in was renamed or deleted.
+  const isSpent = useIsFocused() && !latest;
+  useEffect(() => void (isSpent && navigation.goBack()), [isSpent, navigation]);
+
+  return (
+    <StackScreen title={latest?.venueName ?? 'Venue'}>
+      <FlatList
+        {...VIRTUALISED}
+        data={visits}
+        renderItem={({ item }) => <VisitRow visit={item} />}
+        contentContainerStyle={layout.list}
+        ListHeaderComponent={
+          <SectionHeading title={`${counted(visits.length, 'visit')} · ${formatTotals(totalsOf(visits))} in all`} />
+        }
+        ListFooterComponent={latest?.venueId ? <OsmCredit /> : null}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Label } from '../../../components/Label';
+
+export function OsmCredit(): ReactNode {
+  return <Label kind="meta">Venues © OpenStreetMap contributors, ODbL</Label>;
+}

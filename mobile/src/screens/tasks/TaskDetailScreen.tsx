@@ -1,0 +1,69 @@
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { IconButton } from '../../components/Button';
+import { showMenu } from '../../components/dialogs';
+import { DragList } from '../../components/DragList';
+import { GoneScreen } from '../../components/GoneScreen';
+import { PendingMark } from '../../components/Icon';
+import { StackScreen } from '../../components/Screen';
+import { useReveal } from '../../components/useReveal';
+import type { ScreenProps } from '../../navigation/routes';
+import { useView, useViewList, useWorkspace } from '../../sync/hooks';
+import { placeOf } from '../../sync/task-edits';
+import type { View } from '../../sync/view';
+import { SubtaskEditorRow } from './components/SubtaskEditorRow';
+import { TaskFacts } from './components/TaskFacts';
+import { AddSubtask } from './components/TaskListRow';
+import { move, remove } from './task-actions';
+import { levelChoices } from './task-menus';
+
+const renderSubtask = ({ item }: { item: string }): ReactElement => <SubtaskEditorRow id={item} />;
+
+function TaskPending({ id }: { id: string }): ReactNode {
+  return <PendingMark of={{ pending: useView((view) => view.get('task', id)?.pending ?? false) }} />;
+}
+
+/** It follows only the task's level and the order of its subtasks, so that a tick does not render the list. */
+export function TaskDetailScreen({ route: { params }, navigation }: ScreenProps<'TaskDetail'>): ReactNode {
+  const workspace = useWorkspace();
+  const { id } = params;
+  const parentTaskId = useView((view) => view.get('task', id)?.parentTaskId);
+  const rows = useViewList(useCallback((view: View) => view.within('task', id).map((subtask) => subtask.id), [id]));
+  const { listProps, reveal } = useReveal(rows);
+  if (parentTaskId === undefined) return <GoneScreen title="Task" canBePrivate />;
+
+  function drop(row: string, [afterId]: string[]): void {
+    const subtask = workspace.view.get('task', row);
+    if (subtask) move(workspace, subtask, placeOf(subtask), afterId ?? null);
+  }
+
+  function showActions(): void {
+    const task = workspace.view.get('task', id);
+    if (!task) return;
+    const onPress = (): void => remove(workspace, task, () => navigation.goBack());
+    showMenu(task.title, [
+      ...levelChoices(workspace, task),
+      { label: 'Delete', icon: 'trash-2', isDanger: true, onPress },
+    ]);
+  }
+
+  return (
+    <StackScreen
+      title={parentTaskId ? 'Subtask' : 'Task'}
+      actions={
+        <>
+          <TaskPending id={id} />
+          <IconButton icon="more-horizontal" label="More actions" onPress={showActions} />
+        </>
+      }
+      footer={!parentTaskId && <AddSubtask parentId={id} onAdded={reveal} />}
+    >
+      <DragList
+        rows={rows}
+        renderRow={renderSubtask}
+        onDrop={drop}
+        listProps={listProps}
+        header={<TaskFacts id={id} />}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AutoSaveField } from '../../../components/AutoSaveField';
+import { Avatar } from '../../../components/Avatar';
+import { Icon, PendingMark } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { useRecord, useWorkspace } from '../../../sync/hooks';
+import { layout } from '../../../theme/layout';
+import { SIZE, SPACE } from '../../../theme/tokens';
+import { showAssigneeMenu } from '../task-menus';
+import { TaskShell, TaskText } from './TaskShell';
+
+const styles = StyleSheet.create({
+  renaming: { paddingVertical: SPACE.xs },
+  input: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.sm },
+  assignee: { alignItems: 'center' },
+});
+
+export const SubtaskEditorRow = memo(function SubtaskEditorRow({ id }: { id: string }): ReactNode {
+  const workspace = useWorkspace();
+  const task = useRecord('task', id);
+  const [isRenaming, setRenaming] = useState(false);
+  if (!task) return null;
+  return (
+    <View style={layout.listRow}>
+      <TaskShell task={task}>
+        {isRenaming ? (
+          <View style={[layout.grow, styles.renaming]}>
+            <AutoSaveField
+              record={task}
+              name="title"
+              label="Subtask title"
+              value={task.title}
+              hidesLabel
+              isWrappingLine
+              autoFocus
+              style={styles.input}
+              onDone={() => setRenaming(false)}
+            />
+          </View>
+        ) : (
+          <TaskText task={task} label={`Rename ${task.title}`} onPress={() => setRenaming(true)} />
+        )}
+        <PendingMark of={task} />
+        <Touchable
+          aria-label={`Assign ${task.title}`}
+          onPress={() => showAssigneeMenu(workspace, task)}
+          style={styles.assignee}
+        >
+          {task.assigneeId ? <Avatar memberId={task.assigneeId} /> : <Icon name="user-plus" tone="outline" />}
+        </Touchable>
+      </TaskShell>
+    </View>
+  );
+});

@@ -1,0 +1,162 @@
+import { dueOn, dueParts, type Patch } from '@couples/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AutoSaveField } from '../../../components/AutoSaveField';
+import { Button } from '../../../components/Button';
+import { Card, CardRow } from '../../../components/Card';
+import { Checkbox } from '../../../components/Checkbox';
+import { Label } from '../../../components/Label';
+import { MomentRow } from '../../../components/MomentRow';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { attempt, attemptWithUndo } from '../../../components/toasts';
+import { useToday } from '../../../components/useNow';
+import { formatInstant } from '../../../services/region';
+import { patchRecords } from '../../../sync/edits';
+import { useMemberName, useRecord, useWorkspace } from '../../../sync/hooks';
+import { uncheckAll } from '../../../sync/task-edits';
+import type { Shown } from '../../../sync/view';
+import { layout } from '../../../theme/layout';
+import { TYPE } from '../../../theme/tokens';
+import { tick } from '../task-actions';
+import { showAssigneeMenu, showListMenu } from '../task-menus';
+
+const DEFAULT_TIME = '09:00';
+
+function DueRows({ task }: { task: Shown<'task'> }): ReactNode {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const due = dueParts(task);
+  const patch = (fields: Patch<'task'>): unknown => attempt(() => patchRecords(workspace, 'task', [task.id], fields));
+  return (
+    <>
+      <MomentRow
+        label="Due date"
+        mode="date"
+        value={due?.date ?? null}
+        onChange={(date) => patch(dueOn(date, due?.time ?? null))}
+        optional={{ startsAs: today, onClear: () => patch({ dueAt: null, allDay: false }) }}
+      />
+      {due && (
+        <>
+          <MomentRow
+            label="Time"
+            mode="time"
+            value={due.time}
+            onChange={(time) => patch(dueOn(due.date, time))}
+            optional={{ startsAs: DEFAULT_TIME, onClear: () => patch(dueOn(due.date, null)) }}
+          />
+          <SwitchRow
+            icon="eye"
+            title="Show on calendar"
+            isOn={task.showOnCalendar}
+            onChange={(showOnCalendar) => patch({ showOnCalendar })}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function History({ task }: { task: Shown<'task'> }): ReactNode {
+  const [creator, finisher] = [useMemberName(task.createdBy), useMemberName(task.doneBy)];
+  return (
+    <View>
+      <Label kind="meta">{`Created by ${creator} · ${formatInstant(task.createdAt)}`}</Label>
+      {task.doneAt !== null && (
+        <Label kind="meta" tone="done">{`Finished by ${finisher} · ${formatInstant(task.doneAt)}`}</Label>
+      )}
+    </View>
+  );
+}
+
+function SubtasksHeading({ task }: { task: Shown<'task'> }): ReactNode {
+  const workspace = useWorkspace();
+  const reset = (): void => attemptWithUndo('All subtasks unchecked', () => uncheckAll(workspace, task));
+  return (
+    <View style={layout.listRow}>
+      <SectionHeading title="Subtasks">
+        {task.done > 0 && <Button kind="link" label="Uncheck all" onPress={reset} />}
+      </SectionHeading>
+      <View style={layout.row}>
+        {task.total > 0 ? (
+          <ProgressBar done={task.done} total={task.total} />
+        ) : (
+          <Label kind="meta" style={layout.grow}>
+            Split a big job into steps. Paste a list to add one for each line.
+          </Label>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Everything about a task that stands above its subtasks. */
+export function TaskFacts({ id }: { id: string }): ReactNode {
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const task = useRecord('task', id);
+  const parent = useRecord('task', task?.parentTaskId);
+  const list = useRecord('list', task?.listId);
+  const assignee = useRecord('member', task?.assigneeId);
+  if (!task) return null;
+
+  return (
+    <View style={layout.stack}>
+      {parent && (
+        <Card>
+          <CardRow
+            icon="corner-left-up"
+            title={parent.title}
+            detail="Parent task"
+            onPress={() => navigation.navigate('TaskDetail', { id: parent.id }, { pop: true })}
+          />
+        </Card>
+      )}
+      <View style={layout.row}>
+        <Checkbox label="Done" isTicked={task.status === 'done'} onToggle={() => tick(workspace, task)} />
+        <View style={layout.grow}>
+          <AutoSaveField
+            record={task}
+            name="title"
+            label="Title"
+            value={task.title}
+            hidesLabel
+            isWrappingLine
+            style={TYPE.title}
+          />
+        </View>
+      </View>
+      <AutoSaveField
+        record={task}
+        name="note"
+        label="Note"
+        placeholder="Add a note"
+        value={task.note}
+        hidesLabel
+        multiline
+      />
+      <Card>
+        <CardRow
+          icon="user"
+          title="Assignee"
+          value={assignee?.displayName ?? 'Nobody'}
+          onPress={() => showAssigneeMenu(workspace, task)}
+        />
+        <DueRows task={task} />
+        <CardRow
+          icon={list?.shared ? 'layers' : 'lock'}
+          title="List"
+          value={list?.name}
+          onPress={parent ? undefined : () => showListMenu(workspace, task)}
+        />
+      </Card>
+      <View>
+        <History task={task} />
+        {!parent && <SubtasksHeading task={task} />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { WISH_STEPS, wishEditRefusal, wishStepRefusal, type WishStep } from '@couples/domain';
+import type { ReactNode } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import { Card, CardRow } from '../../components/Card';
+import { GoneScreen } from '../../components/GoneScreen';
+import { PendingMark } from '../../components/Icon';
+import { Label } from '../../components/Label';
+import { FormScroll, StackScreen } from '../../components/Screen';
+import { attempt, attemptWithUndo } from '../../components/toasts';
+import type { ScreenProps } from '../../navigation/routes';
+import { deleteRecords, stepWish } from '../../sync/edits';
+import { useMemberName, useRecord, useWorkspace } from '../../sync/hooks';
+import { statusOf } from './wish-wording';
+
+const STEP_LABELS: Record<WishStep, string> = {
+  claim: 'Claim this wish',
+  fulfil: 'Mark as fulfilled',
+  confirm: 'Confirm and award points',
+  reopen: 'Reopen',
+};
+
+export function WishDetailScreen({ route: { params }, navigation }: ScreenProps<'WishDetail'>): ReactNode {
+  const workspace = useWorkspace();
+  const { userId } = workspace.identity;
+  const wish = useRecord('wish', params.id);
+  const [wisher, claimer] = [useMemberName(wish?.wisherId), useMemberName(wish?.claimedBy)];
+  if (!wish) return <GoneScreen title="Wish" />;
+
+  const steps = WISH_STEPS.filter((step) => !wishStepRefusal(wish, step, userId));
+  const remove = (): void => {
+    navigation.goBack();
+    attemptWithUndo(`Deleted “${wish.title}”`, () => deleteRecords(workspace, 'wish', [wish.id]));
+  };
+
+  return (
+    <StackScreen
+      title="Wish"
+      actions={
+        !wishEditRefusal(wish, userId) && (
+          <>
+            <IconButton icon="edit-3" label="Edit wish" onPress={() => navigation.navigate('WishEditor', params)} />
+            <IconButton icon="trash-2" label="Delete wish" onPress={remove} />
+          </>
+        )
+      }
+      footer={
+        steps.length > 0 &&
+        steps.map((step) => (
+          <Button
+            key={step}
+            kind={step === 'reopen' ? 'plain' : 'main'}
+            label={STEP_LABELS[step]}
+            onPress={() => attempt(() => stepWish(workspace, wish.id, step))}
+          />
+        ))
+      }
+    >
+      <FormScroll>
+        <Label kind="display">{wish.title}</Label>
+        {wish.note.trim() !== '' && <Label selectable>{wish.note}</Label>}
+        <Card>
+          <CardRow icon="user" title="Wished by" value={wisher} />
+          <CardRow icon="award" title="Points" value={String(wish.points)} />
+          <CardRow icon="flag" title={statusOf(wish, claimer)}>
+            <PendingMark of={wish} />
+          </CardRow>
+        </Card>
+      </FormScroll>
+    </StackScreen>
+  );
+}

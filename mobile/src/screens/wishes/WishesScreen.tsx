@@ -1,0 +1,100 @@
+import { balanceOf } from '@couples/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card, ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { PendingMark } from '../../components/Icon';
+import { Label } from '../../components/Label';
+import { TabScreen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { counted } from '../../components/wording';
+import { activeMembers, useMemberName, useRecords, useViewList, useWorkspace } from '../../sync/hooks';
+import type { Shown } from '../../sync/view';
+import { layout, VIRTUALISED } from '../../theme/layout';
+import { SPACE } from '../../theme/tokens';
+import { statusOf } from './wish-wording';
+
+const EMPTY = {
+  mine: {
+    title: 'No wishes yet',
+    hint: 'Wish for something and give it points. Your partner earns them by making it happen.',
+  },
+  theirs: { title: 'Nothing to fulfil yet', hint: 'Your partner’s wishes will show here.' },
+};
+
+const styles = StyleSheet.create({
+  balances: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  balance: { flexGrow: 1, flexBasis: '40%', padding: SPACE.md },
+});
+
+function Balances(): ReactNode {
+  const ledger = useRecords('pointsEntry');
+  return (
+    <View style={styles.balances}>
+      {useViewList(activeMembers).map(({ id, displayName }) => (
+        <Card key={id} accessible testID="balance" style={styles.balance}>
+          <Label kind="meta" numberOfLines={1}>
+            {displayName}
+          </Label>
+          <Label kind="title">{counted(balanceOf(id, ledger), 'point')}</Label>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const WishRow = memo(function WishRow({ wish }: { wish: Shown<'wish'> }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ListCard
+      title={wish.title}
+      detail={statusOf(wish, useMemberName(wish.claimedBy))}
+      value={counted(wish.points, 'pt')}
+      isStruck={wish.status === 'confirmed'}
+      onPress={() => navigation.navigate('WishDetail', { id: wish.id })}
+    >
+      <PendingMark of={wish} />
+    </ListCard>
+  );
+});
+
+export function WishesScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { userId } = useWorkspace().identity;
+  const [whose, setWhose] = useState<keyof typeof EMPTY>('mine');
+  const all = useRecords('wish');
+  const wishes = useMemo(() => {
+    const newestFirst = all.filter(({ wisherId }) => (wisherId === userId) === (whose === 'mine')).reverse();
+    return [false, true].flatMap((isOver) => newestFirst.filter(({ status }) => (status === 'confirmed') === isOver));
+  }, [all, userId, whose]);
+
+  function makeWish(): void {
+    setWhose('mine');
+    navigation.navigate('WishEditor', {});
+  }
+
+  return (
+    <TabScreen footer={<Button icon="plus" label="New wish" onPress={makeWish} />}>
+      <FlatList
+        {...VIRTUALISED}
+        data={wishes}
+        renderItem={({ item }) => <WishRow wish={item} />}
+        contentContainerStyle={layout.list}
+        ListHeaderComponent={
+          <View style={[layout.stack, layout.listRow]}>
+            <Balances />
+            <Segments
+              label="Whose wishes"
+              options={{ mine: 'My wishes', theirs: "Partner's wishes" }}
+              value={whose}
+              onChange={setWhose}
+            />
+          </View>
+        }
+        ListEmptyComponent={<EmptyState icon="gift" {...EMPTY[whose]} />}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import { localDateOf, localMoment, localTimeOf, type DecimalMark, type Total, type Weekday } from '@couples/domain';
+import { addDays } from 'date-fns/addDays';
+import { getCalendars, getLocales } from 'expo-localization';
+import { currencyOf } from './region-currency';
+
+const [locale] = getLocales();
+const [calendar] = getCalendars();
+const decimalMark: DecimalMark = locale.decimalSeparator === ',' ? ',' : '.';
+
+export const REGION = {
+  currency: currencyOf(locale) ?? 'USD',
+  decimalMark,
+  // expo-localization counts from Sunday as 1.
+  weekStartsOn: ((calendar.firstWeekday ?? 2) - 1) as Weekday,
+  uses24HourClock: calendar.uses24hourClock ?? undefined,
+};
+
+const DATE_STYLES = {
+  day: { weekday: 'short', day: 'numeric', month: 'short' },
+  dayAndYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'short' },
+  time: REGION.uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const moneyFormats = new Map<string, Intl.NumberFormat>();
+
+/** Formats a wall-clock reading as UTC, so that a kept formatter outlives a change of zone. */
+export function formatDate(style: keyof typeof DATE_STYLES, date: string, time = '12:00'): string {
+  const options = { ...DATE_STYLES[style], timeZone: 'UTC', calendar: 'gregory' };
+  const format = dateFormats.get(style) ?? new Intl.DateTimeFormat(locale.languageTag, options);
+  dateFormats.set(style, format);
+  return format.format(Date.parse(`${date}T${time}Z`));
+}
+
+export function formatTime(time: string): string {
+  return formatDate('time', '2000-01-01', time);
+}
+
+const NEAR_DAYS = { Yesterday: -1, Today: 0, Tomorrow: 1 };
+
+export function formatDay(date: string, time?: string | null): string {
+  const today = localDateOf(Date.now());
+  const near = Object.entries(NEAR_DAYS).find(
+    ([, days]) => localDateOf(addDays(localMoment(today, '12:00'), days)) === date,
+  );
+  const day = near?.[0] ?? formatDate(date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayAndYear', date);
+  return time ? `${day}, ${formatTime(time)}` : day;
+}
+
+export function formatInstant(instant: number): string {
+  return formatDay(localDateOf(instant), localTimeOf(instant));
+}
+
+export function formatMoney({ amount, currency }: Total): string {
+  const options = { style: 'currency', currency, maximumFractionDigits: 2 } as const;
+  const format = moneyFormats.get(currency) ?? new Intl.NumberFormat(locale.languageTag, options);
+  moneyFormats.set(currency, format);
+  return format.format(amount);
+}
+
+/** Different currencies stand side by side and are never added. */
+export function formatTotals(totals: readonly Total[]): string {
+  return (totals.length > 0 ? totals : [{ amount: 0, currency: REGION.currency }]).map(formatMoney).join(' + ');
+}
+
+/** An amount as it would be typed. */
+export function amountText(amount: number | null): string {
+  return amount === null ? '' : amount.toFixed(2).replace('.', REGION.decimalMark);
+}

@@ -1,0 +1,7 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { z } from 'zod';
+
+// On the web, the sign-in popup returns to this page and hands its result over.
+maybeCompleteAuthSession();
+// The page's content security policy forbids compiling code.
+z.config({ jitless: true });

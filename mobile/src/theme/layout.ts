@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { SIZE, SPACE } from './tokens';
+
+/** Arrangements that many screens share. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** Takes the rest of a row, and lets its text wrap. */
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.xs },
+  stack: { gap: SPACE.md },
+  tight: { gap: SPACE.xs },
+  centered: { textAlign: 'center' },
+  /** Its last row can scroll clear of a toast. */
+  list: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SIZE.field + SPACE.lg, flexGrow: 1 },
+  /** The space under each row of a list. */
+  listRow: { marginBottom: SPACE.sm },
+});
+
+/** Keeps a few screens of rows mounted, however long the list is. */
+export const VIRTUALISED = {
+  windowSize: 5,
+  initialNumToRender: 12,
+  maxToRenderPerBatch: 8,
+  keyboardShouldPersistTaps: 'handled',
+} as const;
