@@ -27,7 +27,8 @@ export class Database {
     const runner = this.source.createQueryRunner();
     if (this.isSqlite) return this.turns.runExclusive(() => work(sqliteSql(runner)));
     try {
-      return await work(await postgresSql(runner));
+      const sql = await postgresSql(runner);
+      return await work(sql).finally(() => sql.settle());
     } finally {
       await runner.release();
     }
@@ -38,10 +39,11 @@ export class Database {
       const callbacks: (() => void)[] = [];
       let result: T;
       // IMMEDIATE waits for an operator's command that is writing, where a later upgrade of the lock would fail.
-      await sql.query(this.isSqlite ? 'BEGIN IMMEDIATE' : 'BEGIN');
+      await sql.send(this.isSqlite ? 'BEGIN IMMEDIATE' : 'BEGIN');
       try {
         result = await work({ ...sql, afterCommit: (callback) => callbacks.push(callback) });
-        await sql.query('COMMIT');
+        await sql.send('COMMIT');
+        await sql.settle();
       } catch (error) {
         // A full disk or a lost connection has rolled back already, and the first error is the one to report.
         await sql.query('ROLLBACK').catch(() => undefined);

@@ -21,7 +21,7 @@ export function sqliteFileIn(folder: string): string {
 
 function driverOptions(storage: Storage): DataSourceOptions {
   if (storage.kind === 'postgres')
-    return { type: 'postgres', url: storage.url, parseInt8: true, connectTimeoutMS: 10_000 };
+    return { type: 'postgres', url: storage.url, parseInt8: true, connectTimeoutMS: 10_000, extra: { pipeline: true } };
   return {
     type: 'better-sqlite3',
     database: storage.kind === 'memory' ? ':memory:' : sqliteFileIn(storage.folder),

@@ -8,6 +8,10 @@ export interface Sql {
   readonly manager: EntityManager;
   /** Prepared SQL for the paths that every edit takes. `?` marks a parameter, and `IN (?)` takes an array. */
   query<Row = never>(text: string, parameters?: readonly Parameter[]): Promise<Row[]>;
+  /** For a statement whose result is not needed. It runs in order, but may not have run until `settle`. */
+  send(text: string, parameters?: readonly Parameter[]): Promise<void>;
+  /** Waits for all that was sent, and throws the first failure. */
+  settle(): Promise<void>;
 }
 
 const postgresStatements = new Map<string, { name: string; text: string }>();
@@ -23,24 +27,41 @@ function postgresStatement(portable: string): { name: string; text: string } {
   return statement;
 }
 
-/** Goes to pg's own client, because TypeORM has no named statements and planning costs more than running. */
+/** Goes to pg's own client, because TypeORM has neither named statements nor pipelining. */
 export async function postgresSql(runner: QueryRunner): Promise<Sql> {
   const client = (await runner.connect()) as PoolClient;
+  const sent: Promise<unknown>[] = [];
+
+  async function query<Row>(text: string, values: readonly Parameter[] = []): Promise<Row[]> {
+    return (await client.query({ ...postgresStatement(text), values: [...values] })).rows as Row[];
+  }
+
   return {
     manager: runner.manager,
-    query: async <Row>(text: string, values: readonly Parameter[] = []) =>
-      (await client.query({ ...postgresStatement(text), values: [...values] })).rows as Row[],
+    query,
+    // A failure aborts the transaction, so a COMMIT that is already on its way rolls back.
+    send(text, parameters) {
+      const result = query(text, parameters);
+      result.catch(() => undefined);
+      sent.push(result);
+      return Promise.resolve();
+    },
+    settle: async () => void (await Promise.all(sent.splice(0))),
   };
 }
 
 export function sqliteSql(runner: QueryRunner): Sql {
+  async function query<Row>(text: string, parameters: readonly Parameter[] = []): Promise<Row[]> {
+    const values = parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+    const statement = text.replaceAll('IN (?)', 'IN (SELECT value FROM json_each(?))');
+    return (await runner.query(statement, values, true)).records as Row[];
+  }
+
   return {
     manager: runner.manager,
-    async query<Row>(text: string, parameters: readonly Parameter[] = []) {
-      const values = parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
-      const statement = text.replaceAll('IN (?)', 'IN (SELECT value FROM json_each(?))');
-      return (await runner.query(statement, values, true)).records as Row[];
-    },
+    query,
+    send: async (text, parameters) => void (await query(text, parameters)),
+    settle: () => Promise.resolve(),
   };
 }
 
@@ -59,7 +80,7 @@ export async function upsert<Row extends { [Name in keyof Row]: Parameter }>(
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     const batch = rows.slice(start, start + ROWS_PER_INSERT);
     const values = batch.map(() => `(${names.map(() => '?').join()})`).join();
-    await sql.query(
+    await sql.send(
       `INSERT INTO ${table} (${quoted(names)}) VALUES ${values} ON CONFLICT (${quoted(key)}) DO UPDATE SET ${updates.join()}`,
       batch.flatMap((row) => names.map((name) => row[name])),
     );

@@ -96,7 +96,7 @@ export class MembershipService {
   }
 
   async lockUser(transaction: Transaction, userId: string, key?: string): Promise<Writer> {
-    await transaction.query('UPDATE users SET "createdAt" = "createdAt" WHERE id = ?', [userId]);
+    await transaction.send('UPDATE users SET "createdAt" = "createdAt" WHERE id = ?', [userId]);
     const user = await readWriter(transaction, userId, key);
     if (!user) throw signedOut();
     return user;

@@ -1,4 +1,4 @@
-import { latitudeSchema, LIMITS, longitudeSchema, type Coordinates, type Venue } from '@couples/domain';
+import { latitudeSchema, LIMITS, longitudeSchema, type Venue } from '@couples/domain';
 import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
@@ -14,7 +14,7 @@ export class VenuesController {
 
   @Get('nearby')
   @ApiOperation({ summary: `Up to ${LIMITS.nearbyVenues} venues within ${LIMITS.nearbyMetres} m, nearest first` })
-  nearby(@Query({ schema: nearbyQuery }) here: Coordinates): Promise<Venue[]> {
+  nearby(@Query({ schema: nearbyQuery }) here: z.infer<typeof nearbyQuery>): Promise<Venue[]> {
     return this.database.run((sql) => venuesNear(sql, here));
   }
 }

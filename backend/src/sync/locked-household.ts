@@ -58,7 +58,7 @@ export class LockedHousehold {
 
     if (edits.length > 0) {
       const to = (this.cursor = firstUpdatedAt + edits.length - 1);
-      await this.transaction.query('UPDATE households SET cursor = ? WHERE id = ?', [to, this.id]);
+      await this.transaction.send('UPDATE households SET cursor = ? WHERE id = ?', [to, this.id]);
       this.transaction.afterCommit(() => this.announce({ householdId: this.id, actorId: userId, from, to, edits }));
     }
     const reported = new Set([...ids, ...edits.map(({ after }) => after.id)]);

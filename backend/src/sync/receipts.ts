@@ -41,7 +41,7 @@ export async function onceOnly(
       outcome = { status: error.status, message: error.message };
     }
     const receipt = [writer.userId, key ?? null, JSON.stringify(outcome)];
-    if (key) await sql.query('INSERT INTO receipts ("userId", key, outcome) VALUES (?, ?, ?)', receipt);
+    if (key) await sql.send('INSERT INTO receipts ("userId", key, outcome) VALUES (?, ?, ?)', receipt);
   }
   return 'ids' in outcome ? outcome.ids : new Refusal(outcome.status, outcome.message);
 }

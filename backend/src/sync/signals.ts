@@ -3,7 +3,7 @@ import { Injectable, type OnApplicationShutdown, type OnModuleInit } from '@nest
 import { Subject } from 'rxjs';
 import { Log } from '../log.ts';
 import { Settings } from '../settings.ts';
-import type { PostgresChannel } from './postgres-channel.ts';
+import { PostgresChannel } from './postgres-channel.ts';
 
 export type Signal =
   | { type: 'changed'; householdId: string; cursor: number }
@@ -27,7 +27,6 @@ export class Signals implements OnModuleInit, OnApplicationShutdown {
   async onModuleInit(): Promise<void> {
     const { storage } = this.settings;
     if (storage.kind !== 'postgres') return;
-    const { PostgresChannel } = await import('./postgres-channel.ts');
     this.channel = new PostgresChannel<Signal>(storage.url, {
       onMessage: (signal) => this.received.next(signal),
       onReconnect: () => this.emit({ type: 'gap' }),

@@ -41,8 +41,11 @@ export class WritePath {
   /** One transaction: membership, repeat check, access, merge, rules. */
   async submit({ userId, householdId }: Viewer, key: string | undefined, write: Write): Promise<WriteAnswer> {
     const result = await this.database.transaction(async (transaction) => {
-      const household = await this.lock(transaction, householdId);
-      const writer = await readWriter(transaction, userId, key);
+      // Sent together and run in this order, so the membership is read with the lock held.
+      const [household, writer] = await Promise.all([
+        this.lock(transaction, householdId),
+        readWriter(transaction, userId, key),
+      ]);
       if (!household || !writer) throw notMember();
       const viewer = viewerOf(writer, householdId);
 

@@ -18,11 +18,8 @@ export class Client {
   ) {}
 
   call(method: 'get' | 'post' | 'put' | 'patch' | 'delete', path: string, body?: object, key: string = randomUUID()) {
-    return supertest(this.url)
-      [method](path)
-      .auth(this.token, { type: 'bearer' })
-      .set('Idempotency-Key', key)
-      .send(body);
+    const request = supertest(this.url)[method](path);
+    return request.auth(this.token, { type: 'bearer' }).set('Idempotency-Key', key).send(body);
   }
 
   write(method: 'post' | 'patch', path: string, body: object = {}, key?: string) {

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { freePort } from './storage.ts';
 
 const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
+const KEPT_OUTPUT = 100_000;
 
 /** None of the developer's own settings reach the command. */
 function environment(env: Record<string, string>) {
@@ -24,7 +25,7 @@ export async function startProgram(script: string, args: string[], env: Record<s
     let isReady = false;
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (data) => {
-        output = output.slice(-1e6) + data;
+        if (output.length < KEPT_OUTPUT) output += data;
         if ((isReady ||= output.includes(ready))) resolve();
       });
     }
