@@ -38,6 +38,7 @@ const styles = StyleSheet.create({ column: { flex: 1, width: '100%', maxWidth: S
 
 function run(): () => void {
   void resumeSession();
+  tickNow();
   const clock = setInterval(tickNow, MINUTE_MS);
   const stopWatching = watchDevice({
     onWake() {

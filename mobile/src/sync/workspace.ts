@@ -14,6 +14,7 @@ import { createStore } from 'zustand/vanilla';
 import { Cache } from './cache';
 import { Outbox, type QueuedWrite } from './outbox';
 import { Overlay } from './overlay';
+import { Pacer } from './pacer';
 import type { Identity, SyncPorts } from './ports';
 import { Receiver, type Ending } from './receiver';
 import { Replica } from './replica';
@@ -25,8 +26,6 @@ import { View } from './view';
 import { nameOf } from './write-wording';
 
 const SAVE_DELAY_MS = 200;
-/** Past this, replaying the queue after every answer would make a long queue cost its square. */
-const SHORT_QUEUE = 30;
 
 export interface SyncState {
   /** Rises whenever the view may have changed. */
@@ -66,7 +65,7 @@ export class Workspace {
   private readonly sender: Sender;
   private readonly receiver: Receiver;
   private readonly saveTimer: Timer;
-  private readonly replayTimer: Timer;
+  private readonly pacer: Pacer;
   private readonly staleIds = new Set<string>();
   private readonly unheard: NotificationMessage[] = [];
   private notify: ((message: NotificationMessage) => void) | undefined;
@@ -79,7 +78,7 @@ export class Workspace {
   ) {
     const prefix = workspacePrefix(identity);
     this.saveTimer = new Timer(ports.clock);
-    this.replayTimer = new Timer(ports.clock);
+    this.pacer = new Pacer(ports.clock, () => this.replay());
     this.replica = new Replica((id) => {
       this.staleIds.add(id);
       this.cache.noteChange(id);
@@ -194,7 +193,7 @@ export class Workspace {
     this.isStopped = true;
     this.sender.stop();
     this.receiver.stop();
-    this.replayTimer.clear();
+    this.pacer.stop();
     return this.save();
   }
 
@@ -236,12 +235,10 @@ export class Workspace {
 
   private absorb(): void {
     if (!this.saveTimer.isSet) this.saveTimer.set(SAVE_DELAY_MS, () => void this.save());
-    if (this.outbox.size <= SHORT_QUEUE) this.replay();
-    else if (!this.replayTimer.isSet) this.replayTimer.set(this.outbox.size / 2, () => this.replay());
+    this.pacer.request(this.outbox.size);
   }
 
   private replay(): void {
-    this.replayTimer.clear();
     const old = this.overlay;
     this.overlay = new Overlay(this.replica.records, this.identity.userId);
     for (const entry of this.outbox.pending()) this.overlay.replay(entry);
