@@ -1,0 +1,55 @@
+import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const SOURCE = ['{domain,backend,mobile}/src/**/*.{ts,tsx}'];
+const EXTENSIONS = ['.ts', '.tsx', '.js'];
+
+const forbid = (files, group, message) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+export default tseslint.config(
+  { ignores: ['**/dist/', 'mobile/{android,ios,.expo}/', 'test-results/'] },
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': EXTENSIONS,
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/resolver-next': [createNodeResolver({ extensions: EXTENSIONS })],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': 'error',
+      eqeqeq: 'error',
+    },
+  },
+  {
+    files: SOURCE,
+    extends: [tseslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  { rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }] } },
+  { files: ['mobile/src/**'], extends: [reactHooks.configs.flat.recommended] },
+  { files: ['mobile/*.js', 'mobile/test/screens/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['mobile/test/screens/**'], languageOptions: { globals: globals.jest } },
+  forbid(['domain/src/**'], ['node:*', 'react*'], 'The rules are plain TypeScript, with no I/O.'),
+  forbid(
+    ['mobile/src/sync/**'],
+    ['react-native*', 'expo*', '**/components/*', '**/screens/**'],
+    'Sync must run in Node.',
+  ),
+  forbid(['mobile/src/services/**'], ['**/components/*', '**/screens/**', '**/session/*'], 'Imports run one way.'),
+  forbid(['mobile/src/{components,session}/**'], ['**/screens/**'], 'Imports run one way.'),
+);
