@@ -138,7 +138,7 @@ test('9. Wish claim: the fulfiller’s balance rises by 20', async ({ ana, ben }
 
   await ben.role('radio', "Partner's wishes").click();
   await ben.tap(/^Breakfast in bed/);
-  await ben.tap('Claim this wish');
+  await ben.button('Claim this wish').dblclick();
   await ben.tap('Mark as fulfilled');
   await ben.tap('Back');
   await ana.tap('Confirm and award points');

@@ -8,8 +8,6 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED}))`],
   moduleNameMapper: {
     '^@couples/domain$': '<rootDir>/../domain/src/index.ts',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^axios$': require.resolve('axios'),
     '\\.pmtiles$': '<rootDir>/assets/icon.png',
   },

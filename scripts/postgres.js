@@ -1,13 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import which from 'which';
+import { freePort } from './free-port.js';
 
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
 
-export function findPostgres() {
+function findPostgres() {
   const debian = existsSync(DEBIAN_FOLDER)
     ? readdirSync(DEBIAN_FOLDER).map((version) => join(DEBIAN_FOLDER, version, 'bin/initdb'))
     : [];
@@ -23,10 +23,7 @@ export async function startPostgres() {
   if (!programs)
     throw new Error('No PostgreSQL. Install it, or set TEST_DATABASE_URL to a server where databases may be created.');
   const folder = mkdtempSync(join(tmpdir(), 'couples-postgres-'));
-  const probe = createServer();
-  await new Promise((resolve) => probe.listen(0, '127.0.0.1', resolve));
-  const { port } = probe.address();
-  await new Promise((resolve) => probe.close(resolve));
+  const port = await freePort();
 
   // PostgreSQL refuses to run as root.
   const asUser = process.getuid?.() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];

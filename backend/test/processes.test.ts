@@ -1,8 +1,10 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { openDatabase } from '../src/database/open-database.ts';
 import { readSettings } from '../src/settings.ts';
@@ -213,12 +215,23 @@ describe.runIf(POSTGRES_URL)('on PostgreSQL, with partners on different processe
     await expect.poll(() => line.of('change')).toHaveLength(1);
   });
 
-  it('starts a new generation on command', async () => {
-    const { server, env, a } = await household();
-    const { generation } = await a.page();
+  it('backs up while running, keeps the newest backups, and restores with a new generation', async () => {
+    const { server, env, folder, a, toDo } = await household();
+    await a.create('tasks', { listId: toDo, title: 'Before' });
+    const before = await a.page();
+    for (const year of [2020, 2021]) writeFileSync(join(folder, `household-${year}0101T000000Z.dump`), '');
+    const script = fileURLToPath(new URL('../../deploy/backup.sh', import.meta.url));
+    execFileSync('sh', [script], { env: { ...process.env, ...env, BACKUP_DIR: folder, BACKUPS_KEPT: '2' } });
+    const [kept, newest, ...others] = readdirSync(folder).sort();
+    expect([kept, others]).toEqual(['household-20210101T000000Z.dump', []]);
+
+    await a.create('tasks', { listId: toDo, title: 'After' });
     await server.stop();
+    execFileSync('pg_restore', ['--clean', '--single-transaction', '--dbname', env.DATABASE_URL, join(folder, newest)]);
     runCommand(env, 'new-generation');
     await start(env);
-    expect((await a.page()).generation).not.toBe(generation);
+    const after = await a.page();
+    expect(after.changes).toEqual(before.changes);
+    expect(after.generation).not.toBe(before.generation);
   });
 });

@@ -4,8 +4,8 @@ import { Refusal } from './refusal.ts';
 
 export type DecimalMark = '.' | ',';
 
-const SIGN = String.raw`(?:[A-Za-z]{0,3}(?!¢)\p{Sc}|[A-Z]{3}|eur|usd|gbp|chf|[Kk]r\.?|Fr\.?|zł|Kč|Ft|lei|円|元)`;
-const CURRENCY_SIGN = new RegExp(String.raw`^${SIGN}\s*|\s*${SIGN}$`, 'u');
+const SIGN = String.raw`(?:[A-Za-z]{0,3}[$£¤¥֏؋৳฿៛₠-⃀]|[A-Z]{3}|eur|usd|gbp|chf|[Kk]r\.?|Fr\.?|zł|Kč|Ft|lei|円|元)`;
+const CURRENCY_SIGN = new RegExp(String.raw`^${SIGN}\s*|\s*${SIGN}$`);
 // Thousands in threes, or in India's twos before the last three.
 const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3})$/;
 

@@ -5,7 +5,8 @@ import { startServer } from '../../src/server.ts';
 import { readSettings } from '../../src/settings.ts';
 import { UserEntity } from '../../src/users/user.entity.ts';
 import { Client, pairUp } from './client.ts';
-import { freePort, POSTGRES_URL, scratchStore } from './storage.ts';
+import { freePort } from '../../../scripts/free-port.js';
+import { POSTGRES_URL, scratchStore } from './storage.ts';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 

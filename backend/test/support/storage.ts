@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -28,13 +27,4 @@ export async function scratchStore(postgresUrl: string | null = POSTGRES_URL ?? 
     if (postgresUrl) await queryPostgres(postgresUrl, `DROP DATABASE ${name} WITH (FORCE)`);
   }
   return { env, folder, remove };
-}
-
-export function freePort() {
-  return new Promise<number>((resolve) => {
-    const probe = createServer().listen(0, '127.0.0.1', () => {
-      const { port } = probe.address() as AddressInfo;
-      probe.close(() => resolve(port));
-    });
-  });
 }

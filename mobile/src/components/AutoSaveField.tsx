@@ -1,7 +1,8 @@
 import { ENTITY_RULES, parseOrRefuse } from '@couples/domain';
 import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import type { z } from 'zod';
-import { Field, type InputHandle, type InputProps } from './Field';
+import { Field, type InputProps } from './Field';
 import { useAutoSave, type AutoSaveOptions } from './useAutoSave';
 import { useSubmitOnReturn } from './web-quirks';
 
@@ -19,7 +20,7 @@ export function AutoSaveField({ record, name, value, parse, isWrappingLine, onDo
   const schema = ENTITY_RULES[record.entity].patchFields.shape[name] as z.ZodType;
   const read = (text: string): unknown => parseOrRefuse(schema, parse ? parse(text) : text);
   const { onBlur, ...saving } = useAutoSave({ record, name, value, read });
-  const field = useRef<InputHandle>(null);
+  const field = useRef<TextInput>(null);
   const finishOnReturn = useSubmitOnReturn(() => field.current?.blur());
   return (
     <Field

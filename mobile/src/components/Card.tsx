@@ -13,11 +13,9 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.row,
     borderWidth: 1,
     borderColor: colors.line,
-    overflow: 'hidden',
   },
   padded: { padding: SPACE.lg, gap: SPACE.md },
   row: { minHeight: SIZE.field, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, gap: SPACE.md },
-  value: { flexShrink: 1, maxWidth: '55%', textAlign: 'right' },
 }));
 
 export function Card({ isPadded = false, style, ...view }: ViewProps & { isPadded?: boolean }): ReactNode {
@@ -43,15 +41,17 @@ export function CardRow({ title, detail, value, icon, leading, children, isStruc
   const content = (
     <>
       {icon ? <Icon name={icon} /> : leading}
-      <View style={layout.grow}>
-        <Label isStruck={isStruck}>{title}</Label>
-        {detail ? <Label kind="meta">{detail}</Label> : null}
+      <View style={layout.pair}>
+        <View style={layout.shrink}>
+          <Label isStruck={isStruck}>{title}</Label>
+          {detail ? <Label kind="meta">{detail}</Label> : null}
+        </View>
+        {value ? (
+          <Label kind="strong" style={layout.shrink}>
+            {value}
+          </Label>
+        ) : null}
       </View>
-      {value ? (
-        <Label kind="strong" style={styles.value}>
-          {value}
-        </Label>
-      ) : null}
       {children}
     </>
   );

@@ -4,7 +4,7 @@ import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-li
 import { layout, VIRTUALISED } from '../theme/layout';
 import { IconButton } from './Button';
 import type { Reveal } from './useReveal';
-import { DRAG_HANDLE_STYLE, isFromPointer, useRowRemeasuring } from './web-quirks';
+import { DRAG_HANDLE_STYLE, isFromPointer, useMeasuredRows } from './web-quirks';
 
 interface Props {
   rows: string[];
@@ -17,18 +17,24 @@ interface Props {
   listProps: Reveal<string>['listProps'];
 }
 
-const DragStartContext = createContext<() => void>(() => undefined);
+const DragStartContext = createContext<((drag: () => void) => () => void) | undefined>(undefined);
 const keyOf = (row: string): string => row;
 
 /** A virtual list of keys whose rows can be dragged by their handles. */
 export function DragList({ rows, renderRow, onDrop, header, footer, empty, listProps }: Props): ReactNode {
   // Only an up or down movement is the list's, so that rows can still be swiped.
   const pan = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
-  const { style, onContentSizeChange } = useRowRemeasuring(rows);
+  const { style, whenMeasured } = useMeasuredRows();
   // A partner's edit can shift the rows during a drag, whose indexes refer to the rows as it began.
   const seen = useRef({ latest: rows, atDragStart: rows });
   useEffect(() => void (seen.current.latest = rows), [rows]);
-  const noteDragStart = useCallback(() => void (seen.current.atDragStart = seen.current.latest), []);
+  const startDrag = useCallback(
+    (drag: () => void) => {
+      seen.current.atDragStart = seen.current.latest;
+      return whenMeasured(drag);
+    },
+    [whenMeasured],
+  );
 
   function drop({ from, to }: { from: number; to: number }): void {
     const others = [...seen.current.atDragStart];
@@ -37,7 +43,7 @@ export function DragList({ rows, renderRow, onDrop, header, footer, empty, listP
   }
 
   return (
-    <DragStartContext value={noteDragStart}>
+    <DragStartContext value={startDrag}>
       <ReorderableList
         {...VIRTUALISED}
         {...listProps}
@@ -46,7 +52,6 @@ export function DragList({ rows, renderRow, onDrop, header, footer, empty, listP
         renderItem={renderRow}
         onReorder={drop}
         panGesture={pan}
-        onContentSizeChange={onContentSizeChange}
         contentContainerStyle={[layout.list, style]}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
@@ -59,7 +64,8 @@ export function DragList({ rows, renderRow, onDrop, header, footer, empty, listP
 /** Dragging it moves the row. Pressing it opens a menu that does what drags and swipes do. */
 export function DragHandle({ label, onMenu }: { label: string; onMenu: () => void }): ReactNode {
   const drag = useReorderableDrag();
-  const noteDragStart = use(DragStartContext);
+  const startDrag = use(DragStartContext);
+  const cancel = useRef<() => void>(undefined);
   return (
     <IconButton
       icon="menu"
@@ -67,11 +73,8 @@ export function DragHandle({ label, onMenu }: { label: string; onMenu: () => voi
       tone="outline"
       style={DRAG_HANDLE_STYLE}
       onPress={onMenu}
-      onPressIn={(event) => {
-        if (!isFromPointer(event)) return;
-        noteDragStart();
-        drag();
-      }}
+      onPressIn={(event) => void (cancel.current = isFromPointer(event) ? startDrag?.(drag) : undefined)}
+      onPressOut={() => cancel.current?.()}
     />
   );
 }

@@ -1,18 +1,16 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { layout } from '../theme/layout';
 import { themedStyles, useColors } from '../theme/theme';
 import { RADIUS, SIZE, SPACE, TYPE } from '../theme/tokens';
 import { Label, Problem } from './Label';
-import { useAutoHeight } from './web-quirks';
-
-export type InputHandle = Pick<TextInput, 'focus' | 'blur'>;
+import { GROWING_INPUT_STYLE } from './web-quirks';
 
 export interface InputProps extends TextInputProps {
   label: string;
   value: string;
   problem?: string;
-  ref?: Ref<InputHandle>;
+  ref?: Ref<TextInput>;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -32,19 +30,15 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** A text box whose label only screen readers get. */
-export function Input({ label, problem, style, ref, ...input }: InputProps): ReactNode {
+export function Input({ label, problem, style, ...input }: InputProps): ReactNode {
   const styles = useStyles();
-  const own = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => ({ focus: () => own.current?.focus(), blur: () => own.current?.blur() }));
   return (
     <TextInput
-      ref={own}
       aria-label={label}
       aria-invalid={problem !== undefined}
       placeholderTextColor={useColors().muted}
-      {...useAutoHeight(own, input.value)}
       {...input}
-      style={[styles.input, problem !== undefined && styles.invalid, style]}
+      style={[styles.input, input.multiline && GROWING_INPUT_STYLE, problem !== undefined && styles.invalid, style]}
     />
   );
 }

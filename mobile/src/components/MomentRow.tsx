@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
   row: {
     minHeight: SIZE.field,
     alignContent: 'center',
+    paddingVertical: SPACE.xs,
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
     columnGap: SPACE.md,

@@ -1,12 +1,12 @@
 import { Refusal, stepsFromText } from '@couples/domain';
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { keepDraft, usePreferences } from '../services/preferences';
 import { layout } from '../theme/layout';
 import { themedStyles } from '../theme/theme';
 import { RADIUS, SIZE } from '../theme/tokens';
 import { IconButton } from './Button';
-import { FieldFrame, Input, type InputHandle } from './Field';
+import { FieldFrame, Input } from './Field';
 import { useSubmitOnReturn } from './web-quirks';
 
 interface Props {
@@ -27,7 +27,7 @@ export function QuickAdd({ label, draftKey, onAdd }: Props): ReactNode {
   const styles = useStyles();
   const text = usePreferences(({ drafts }) => drafts[draftKey] ?? '');
   const [problem, setProblem] = useState<string>();
-  const input = useRef<InputHandle>(null);
+  const input = useRef<TextInput>(null);
 
   function add(typed: string): void {
     try {

@@ -1,4 +1,3 @@
-import type { RefObject } from 'react';
 import {
   AccessibilityInfo,
   type GestureResponderEvent,
@@ -18,9 +17,7 @@ export function useSubmitOnReturn(submit: () => void): TextInputProps {
   return { submitBehavior: 'submit', onSubmitEditing: submit };
 }
 
-export function useAutoHeight(_input: RefObject<unknown>, _text: string): TextInputProps {
-  return {};
-}
+export const GROWING_INPUT_STYLE: ViewStyle = {};
 
 export function isFromPointer(_event: GestureResponderEvent): boolean {
   return true;
@@ -28,8 +25,14 @@ export function isFromPointer(_event: GestureResponderEvent): boolean {
 
 export const DRAG_HANDLE_STYLE: ViewStyle = {};
 
-export function useRowRemeasuring(_rows: readonly string[]): { style?: ViewStyle; onContentSizeChange?: () => void } {
-  return {};
+function atOnce(start: () => void): () => void {
+  start();
+  return () => undefined;
+}
+
+/** `whenMeasured` returns a function that cancels. */
+export function useMeasuredRows(): { style?: ViewStyle; whenMeasured: typeof atOnce } {
+  return { whenMeasured: atOnce };
 }
 
 export function announce(text: string): void {

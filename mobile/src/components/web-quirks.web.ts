@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type KeyboardEvent, type RefObject } from 'react';
+import { useCallback, useRef, useState, type KeyboardEvent } from 'react';
 import type { GestureResponderEvent, PressableProps, TextInputProps, ViewStyle } from 'react-native';
 import { SPACE } from '../theme/tokens';
 
@@ -38,17 +38,8 @@ export function useSubmitOnReturn(submit: () => void): TextInputProps {
   };
 }
 
-/** A text area does not grow with its text. */
-export function useAutoHeight(input: RefObject<HTMLElement | null>, text: string): { rows: number } {
-  useLayoutEffect(() => {
-    const field = input.current;
-    if (field?.tagName !== 'TEXTAREA') return;
-    field.style.removeProperty('height');
-    if (text === '' || field.scrollHeight <= field.clientHeight) return;
-    field.style.setProperty('height', `${field.scrollHeight + field.offsetHeight - field.clientHeight}px`);
-  }, [input, text]);
-  return { rows: 1 };
-}
+/** A text area does not grow with its text by itself. */
+export const GROWING_INPUT_STYLE = { fieldSizing: 'content' };
 
 export function isFromPointer(event: GestureResponderEvent): boolean {
   return event.type !== 'keydown';
@@ -56,18 +47,15 @@ export function isFromPointer(event: GestureResponderEvent): boolean {
 
 export const DRAG_HANDLE_STYLE = { touchAction: 'none', cursor: 'grab' };
 
-/** A browser reports a row's layout only when its size changes, so rows that moved are made a hair narrower. */
-export function useRowRemeasuring(rows: readonly string[]): {
-  style: ViewStyle;
-  onContentSizeChange: (width: number, height: number) => void;
-} {
-  const [state, setState] = useState({ rows, height: 0, turn: 0 });
-  if (state.rows !== rows) setState({ ...state, rows, turn: state.turn + 1 });
-  return {
-    style: { paddingRight: SPACE.lg + (state.turn % 8) / 32 },
-    onContentSizeChange: (_width, height) =>
-      setState((old) => (old.height === height ? old : { ...old, height, turn: old.turn + 1 })),
-  };
+/** A browser reports a row's place only when its size changes, so before a drag the rows change width by a hair. */
+export function useMeasuredRows(): { style: ViewStyle; whenMeasured: (start: () => void) => () => void } {
+  const [isNarrow, setNarrow] = useState(false);
+  const whenMeasured = useCallback((start: () => void) => {
+    setNarrow((was) => !was);
+    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(start)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return { style: { paddingRight: SPACE.lg + Number(isNarrow) / 32 }, whenMeasured };
 }
 
 const liveRegion = document.body.appendChild(Object.assign(document.createElement('div'), { ariaLive: 'polite' }));

@@ -9,6 +9,15 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.xs },
+  /** A name and its value, which drops under the name when both do not fit on a line. */
+  pair: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
   stack: { gap: SPACE.md },
   tight: { gap: SPACE.xs },
   centered: { textAlign: 'center' },

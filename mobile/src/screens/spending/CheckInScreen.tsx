@@ -1,7 +1,8 @@
 import { UNNAMED_PLACE, type Place } from '@couples/domain';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
-import { Field, type InputHandle } from '../../components/Field';
+import { Field } from '../../components/Field';
 import { FormScroll, StackScreen } from '../../components/Screen';
 import { attempt } from '../../components/toasts';
 import { useForm } from '../../components/useForm';
@@ -19,8 +20,8 @@ export function CheckInScreen(): ReactNode {
   const surroundings = useSurroundings();
   const [lastPicked, setPicked] = useState<Place>();
   const picked = lastPicked?.name === form.values.venueName ? lastPicked : undefined;
-  const amountField = useRef<InputHandle>(null);
-  const nameField = useRef<InputHandle>(null);
+  const amountField = useRef<TextInput>(null);
+  const nameField = useRef<TextInput>(null);
   const hasStartedTyping = useRef(false);
 
   const hasNothingToPick = surroundings.venueSearch !== 'running' && surroundings.places.length === 0;

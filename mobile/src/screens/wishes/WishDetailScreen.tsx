@@ -1,5 +1,5 @@
 import { WISH_STEPS, wishEditRefusal, wishStepRefusal, type WishStep } from '@couples/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Card, CardRow } from '../../components/Card';
 import { GoneScreen } from '../../components/GoneScreen';
@@ -11,6 +11,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { deleteRecords, stepWish } from '../../sync/edits';
 import { useMemberName, useRecord, useWorkspace } from '../../sync/hooks';
 import { statusOf } from './wish-wording';
+
+const DOUBLE_TAP_MS = 500;
 
 const STEP_LABELS: Record<WishStep, string> = {
   claim: 'Claim this wish',
@@ -24,9 +26,17 @@ export function WishDetailScreen({ route: { params }, navigation }: ScreenProps<
   const { userId } = workspace.identity;
   const wish = useRecord('wish', params.id);
   const [wisher, claimer] = [useMemberName(wish?.wisherId), useMemberName(wish?.claimedBy)];
+  const [hasJustStepped, setJustStepped] = useState(false);
   if (!wish) return <GoneScreen title="Wish" />;
 
   const steps = WISH_STEPS.filter((step) => !wishStepRefusal(wish, step, userId));
+  function take(step: WishStep): void {
+    attempt(() => stepWish(workspace, params.id, step));
+    // The next step's button takes this one's place, where a double tap would press it.
+    setJustStepped(true);
+    setTimeout(setJustStepped, DOUBLE_TAP_MS, false);
+  }
+
   const remove = (): void => {
     navigation.goBack();
     attemptWithUndo(`Deleted “${wish.title}”`, () => deleteRecords(workspace, 'wish', [wish.id]));
@@ -50,7 +60,8 @@ export function WishDetailScreen({ route: { params }, navigation }: ScreenProps<
             key={step}
             kind={step === 'reopen' ? 'plain' : 'main'}
             label={STEP_LABELS[step]}
-            onPress={() => attempt(() => stepWish(workspace, wish.id, step))}
+            isBusy={hasJustStepped}
+            onPress={() => take(step)}
           />
         ))
       }

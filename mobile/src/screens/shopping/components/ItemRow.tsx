@@ -18,7 +18,6 @@ import { CouponBadge } from './CouponBadge';
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   toggle: { minHeight: SIZE.field, gap: SPACE.md, paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
-  quantity: { maxWidth: '35%', textAlign: 'right' },
   coupon: { alignSelf: 'flex-start', marginTop: -SPACE.sm, marginLeft: SIZE.field, marginRight: SPACE.lg },
 });
 
@@ -40,16 +39,18 @@ export const ItemRow = memo(function ItemRow({ id }: { id: string }): ReactNode 
           style={[layout.row, layout.grow, styles.toggle]}
         >
           <TickMark isTicked={item.bought} />
-          <View style={layout.grow}>
-            <Label isStruck={item.bought}>{item.name}</Label>
-            <NotePreview note={item.note} />
+          <View style={layout.pair}>
+            <View style={layout.shrink}>
+              <Label isStruck={item.bought}>{item.name}</Label>
+              <NotePreview note={item.note} />
+            </View>
+            {item.quantity !== '' && (
+              <Label kind="meta" style={layout.shrink}>
+                {item.quantity}
+              </Label>
+            )}
           </View>
           <PendingMark of={item} />
-          {item.quantity !== '' && (
-            <Label kind="meta" style={styles.quantity}>
-              {item.quantity}
-            </Label>
-          )}
         </Touchable>
         <IconButton icon="chevron-right" tone="muted" label={`Details of ${item.name}`} onPress={open} />
       </View>

@@ -11,7 +11,10 @@ import type { PinnedVenue } from './map-view';
 // MapLibre is large, and importing it throws where its native module is missing.
 const PinMap = lazy(() => import('./PinMap'));
 
-const styles = StyleSheet.create({ frame: { height: SIZE.field * 5 }, excuse: { margin: 'auto', padding: SPACE.lg } });
+const styles = StyleSheet.create({
+  frame: { height: SIZE.field * 5, overflow: 'hidden' },
+  excuse: { margin: 'auto', padding: SPACE.lg },
+});
 
 /** Without MapLibre or WebGL, the list of venues still works. */
 class MapGuard extends Component<{ children: ReactNode }, { hasFailed: boolean }> {

@@ -1,3 +1,4 @@
+import { initialsOf } from '@couples/domain';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AutoSaveField } from '../../../components/AutoSaveField';
@@ -19,6 +20,7 @@ const styles = StyleSheet.create({
 export const SubtaskEditorRow = memo(function SubtaskEditorRow({ id }: { id: string }): ReactNode {
   const workspace = useWorkspace();
   const task = useRecord('task', id);
+  const assignee = useRecord('member', task?.assigneeId)?.displayName;
   const [isRenaming, setRenaming] = useState(false);
   if (!task) return null;
   return (
@@ -43,7 +45,7 @@ export const SubtaskEditorRow = memo(function SubtaskEditorRow({ id }: { id: str
         )}
         <PendingMark of={task} />
         <Touchable
-          aria-label={`Assign ${task.title}`}
+          aria-label={`Assign ${task.title}${assignee ? `, now ${initialsOf(assignee)}, ${assignee}` : ''}`}
           onPress={() => showAssigneeMenu(workspace, task)}
           style={styles.assignee}
         >

@@ -23,7 +23,7 @@ type Task = Shown<'task'>;
 
 const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.field },
-  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3, backgroundColor: colors.danger },
+  late: { borderLeftWidth: 3, borderLeftColor: colors.danger },
   text: { alignSelf: 'stretch', paddingVertical: SPACE.sm, paddingRight: SPACE.xs },
 }));
 
@@ -71,8 +71,7 @@ export function TaskShell({ task, children, below }: Props): ReactNode {
   const hasOrder = task.status === 'open' || task.parentTaskId !== null;
   return (
     <SwipeToDelete onDelete={() => remove(workspace, task)}>
-      <Card testID={task.parentTaskId ? 'subtask' : 'task'}>
-        {isLate && <View style={styles.stripe} />}
+      <Card testID={task.parentTaskId ? 'subtask' : 'task'} style={isLate && styles.late}>
         <View style={styles.line}>
           <Checkbox label={task.title} isTicked={task.status === 'done'} onToggle={() => tick(workspace, task)} />
           {children}

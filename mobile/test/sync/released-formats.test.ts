@@ -1,0 +1,43 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { expect, it, onTestFinished } from 'vitest';
+import { Client, signIn } from '../../../backend/test/support/client.ts';
+import { startTestServer } from '../../../backend/test/support/server.ts';
+import { POSTGRES_URL, queryPostgres, scratchStore } from '../../../backend/test/support/storage.ts';
+import { createApiClient } from '../../src/services/api-client';
+import { callFor } from '../../src/sync/sender';
+import { describeWrite } from '../../src/sync/write-wording';
+import { contentsOf } from './support/contents';
+import { MemoryStorage } from './support/memory-storage';
+import { onlineWorkspace } from './support/online-workspace';
+
+const FIXTURES = join(__dirname, 'fixtures');
+
+it.each(readdirSync(FIXTURES))('opens the database, cache and queue that release %s wrote', async (release) => {
+  const read = (name: string) =>
+    gunzipSync(readFileSync(join(FIXTURES, release, `${POSTGRES_URL ? 'postgres' : 'sqlite'}.${name}.gz`)));
+  const { householdId, members, sent, storage, shown } = JSON.parse(read('json').toString());
+  const { env, folder, remove } = await scratchStore();
+  if (POSTGRES_URL) await queryPostgres(env.DATABASE_URL, read('database').toString());
+  else writeFileSync(join(folder, 'household.sqlite'), read('database'));
+  const server = await startTestServer(env);
+  onTestFinished(() => server.stop().then(remove));
+
+  const [a, b] = members.map(({ token, id }: Client) =>
+    Object.assign(new Client(server.url, token, id), { householdId }),
+  );
+  expect([await a.changes(), await b.changes()]).toMatchObject([members[0].changes, members[1].changes]);
+  expect((await signIn(server.url, { email: 'a@example.com' })).id).toBe(a.id);
+  expect(await createApiClient(server.url, a.token)(callFor(householdId, sent))).toMatchObject({ kind: 'ok' });
+
+  const phone = onlineWorkspace(a, new MemoryStorage(new Map(storage)));
+  await phone.open();
+  expect(contentsOf(phone.view)).toMatchObject(shown);
+  expect(phone.outbox.refusals().map(describeWrite)).toMatchObject([{ text: 'Refused' }]);
+  await expect.poll(() => phone.store.getState()).toMatchObject({ waiting: 0, refused: 1 });
+  await phone.close();
+  expect((await b.all('task')).map(({ title }: { title: string }) => title)).toEqual(
+    expect.arrayContaining(['Unsent', 'Move house', 'Book the van']),
+  );
+});
