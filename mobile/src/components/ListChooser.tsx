@@ -1,10 +1,8 @@
 import type { ListKind } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { chooseList, usePreferences } from '../services/preferences';
-import { useViewList } from '../sync/hooks';
-import type { Shown, View } from '../sync/view';
+import { chooseList } from '../services/preferences';
 import { layout } from '../theme/layout';
 import { themedStyles } from '../theme/theme';
 import { RADIUS, SIZE, SPACE } from '../theme/tokens';
@@ -13,6 +11,7 @@ import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { Label } from './Label';
 import { Touchable } from './Touchable';
+import { useLists } from './useLists';
 
 const useStyles = themedStyles((colors) => ({
   chip: {
@@ -25,16 +24,6 @@ const useStyles = themedStyles((colors) => ({
   },
   chosen: { backgroundColor: colors.fill, borderColor: colors.fill },
 }));
-
-export function listsOf(view: View, kind: ListKind): Shown<'list'>[] {
-  return view.within('list').filter((list) => list.kind === kind);
-}
-
-export function useLists(kind: ListKind): { lists: Shown<'list'>[]; chosen: Shown<'list'> | undefined } {
-  const lists = useViewList(useCallback((view: View) => listsOf(view, kind), [kind]));
-  const chosenId = usePreferences(({ chosenLists }) => chosenLists[kind]);
-  return { lists, chosen: lists.find(({ id }) => id === chosenId) ?? lists[0] };
-}
 
 /** Says which list the quick add under it adds to, when there is more than one. */
 export function ListChooser({ kind }: { kind: ListKind }): ReactNode {

@@ -1,4 +1,12 @@
-import { idsNamedBy, type Gesture, type Patch, type RecordEdit, type Stored } from '@couples/domain';
+import {
+  changedFields,
+  idsNamedBy,
+  isEntity,
+  type Gesture,
+  type Patch,
+  type RecordEdit,
+  type Stored,
+} from '@couples/domain';
 
 export interface Reversal {
   gesture: Gesture;
@@ -16,14 +24,24 @@ export function reversalsOf(gesture: Gesture, edits: readonly RecordEdit[]): Rev
 
   const named = new Set(idsNamedBy(gesture));
   const idsByOldValues = new Map<string, string[]>();
-  for (const { before } of edits) {
+  const reassignments: Reversal[] = [];
+  for (const { before, after } of edits) {
+    // A move into a private list unassigns, so moving back must assign again.
+    if (
+      isEntity(before, 'task') &&
+      'listId' in fields &&
+      changedFields(before.fields, after.fields).includes('assigneeId')
+    ) {
+      reassignments.push({ gesture: patchOn(entity, [before.id], { assigneeId: before.fields.assigneeId }) });
+    }
     if (!before || !named.has(before.id)) continue;
     const oldValues = JSON.stringify(before.fields, Object.keys(fields));
     idsByOldValues.set(oldValues, [...(idsByOldValues.get(oldValues) ?? []), before.id]);
   }
-  return Array.from(idsByOldValues, ([oldValues, ids]) => ({
+  const reversals = Array.from(idsByOldValues, ([oldValues, ids]) => ({
     gesture: patchOn(entity, ids, JSON.parse(oldValues) as Patch),
   }));
+  return [...reversals, ...reassignments];
 }
 
 /** One record gets a write of its own, since a write on many skips in silence those that are gone. */

@@ -5,6 +5,7 @@ import {
   progressOf,
   statusFromSubtasks,
   type EntityName,
+  type ListKind,
   type Progress,
   type Stored,
   type WithId,
@@ -55,6 +56,10 @@ export class View {
   /** The records in a list or parent, in order. With no container: all lists, members, wishes and so on. */
   within<E extends EntityName>(entity: E, containerId: string = entity): readonly Shown<E>[] {
     return (this.groups.get(containerId)?.items() ?? NOTHING) as unknown as readonly Shown<E>[];
+  }
+
+  lists(kind: ListKind): Shown<'list'>[] {
+    return this.within('list').filter((list) => list.kind === kind);
   }
 
   isPrivate(id: string): boolean {

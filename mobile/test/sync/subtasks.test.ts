@@ -1,7 +1,7 @@
 import { Refusal } from '@couples/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { deleteRecords } from '../../src/sync/edits';
+import { createRecord, deleteRecords, patchRecords } from '../../src/sync/edits';
 import {
   addTasks,
   moveTask,
@@ -78,6 +78,17 @@ it.each(['tick', 'delete', 'move'])('undoes the %s that completed a parent', asy
   applied.undo();
   await wait();
   expect([onBoth(), a.titles('Job')]).toEqual([both('open 1/2'), ['One', 'Two']]);
+});
+
+it('gives back the assignee when a move into a private list is undone', async () => {
+  const { a, b, wait } = await withJob('One');
+  patchRecords(a.workspace, 'task', [a.task('One').id], { assigneeId: b.client.id });
+  const listId = createRecord(a.workspace, 'list', { kind: 'task', name: 'Mine', shared: false });
+  const move = moveTask(a.workspace, a.task('Job').id, { listId, parentTaskId: null });
+  expect(a.task('One').assigneeId).toBeNull();
+  move.undo();
+  await wait();
+  expect(b.task('One').assigneeId).toBe(b.client.id);
 });
 
 it('shows an offline Undo of a parent from its own copy, also after a restart', async () => {

@@ -5,9 +5,9 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { PendingMark } from '../../components/Icon';
-import { useLists } from '../../components/ListChooser';
 import { StackScreen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useLists } from '../../components/useLists';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
 

@@ -10,9 +10,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useView, useViewList, useWorkspace } from '../../sync/hooks';
 import { placeOf } from '../../sync/task-edits';
 import type { View } from '../../sync/view';
+import { AddSubtask } from './components/AddSubtask';
 import { SubtaskEditorRow } from './components/SubtaskEditorRow';
 import { TaskFacts } from './components/TaskFacts';
-import { AddSubtask } from './components/TaskListRow';
 import { move, remove } from './task-actions';
 import { levelChoices } from './task-menus';
 

@@ -1,5 +1,4 @@
 import { showMenu, type Choice } from '../../components/dialogs';
-import { listsOf } from '../../components/ListChooser';
 import { attempt } from '../../components/toasts';
 import { patchRecords } from '../../sync/edits';
 import { activeMembers } from '../../sync/hooks';
@@ -31,7 +30,7 @@ export function showAssigneeMenu(workspace: Workspace, task: Task): void {
 export function showListMenu(workspace: Workspace, task: Task): void {
   showMenu(
     'Move to list',
-    listsOf(workspace.view, 'task').map(({ id, name, shared }) => ({
+    workspace.view.lists('task').map(({ id, name, shared }) => ({
       label: name,
       icon: shared ? 'users' : 'lock',
       isChosen: id === task.listId,
@@ -42,7 +41,8 @@ export function showListMenu(workspace: Workspace, task: Task): void {
 
 function showParentMenu(workspace: Workspace, task: Task): void {
   const { view } = workspace;
-  const parents = listsOf(view, 'task')
+  const parents = view
+    .lists('task')
     .flatMap((list) => view.within('task', list.id))
     .filter(({ id }) => id !== task.id && id !== task.parentTaskId);
   const openFirst = ['open', 'done'].flatMap((status) => parents.filter((parent) => parent.status === status));
@@ -88,7 +88,7 @@ function reorderChoices(workspace: Workspace, task: Task): (Choice | undefined)[
 
 /** All that a drag or a swipe can do, for keyboards and screen readers too. */
 export function showRowMenu(workspace: Workspace, task: Task, openDetails: () => void): void {
-  const hasOtherLists = !task.parentTaskId && listsOf(workspace.view, 'task').length > 1;
+  const hasOtherLists = !task.parentTaskId && workspace.view.lists('task').length > 1;
   showMenu(task.title, [
     { label: 'Open details', icon: 'edit-3', onPress: openDetails },
     ...reorderChoices(workspace, task),

@@ -14,7 +14,7 @@ export interface RowOptions {
 
 export function buildTaskRows(view: View, { expandedIds, lingeringIds, showsDone }: RowOptions): string[] {
   const expanded = new Set(expandedIds);
-  const lists = view.within('list').filter(({ kind }) => kind === 'task');
+  const lists = view.lists('task');
   const rows: string[] = [];
   const done: Shown<'task'>[] = [];
 
@@ -70,6 +70,6 @@ export function landingOf(
     if (neighbour && !neighbour.parentTaskId) return { place: placeOf(neighbour), afterId: row };
     if (view.get('list', row)) return { place: { listId: row, parentTaskId: null }, afterId: null };
   }
-  const first = view.within('list').find(({ kind }) => kind === 'task');
+  const [first] = view.lists('task');
   return first && { place: { listId: first.id, parentTaskId: null }, afterId: null };
 }

@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Icon, PendingMark } from '../../../components/Icon';
 import { describeProgress, ProgressBar } from '../../../components/ProgressBar';
-import { QuickAdd } from '../../../components/QuickAdd';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Touchable } from '../../../components/Touchable';
 import { toggleExpanded, usePreferences } from '../../../services/preferences';
-import { useRecord, useView, useWorkspace } from '../../../sync/hooks';
-import { addTasks, under } from '../../../sync/task-edits';
+import { useRecord, useView } from '../../../sync/hooks';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
 import { SIZE, SPACE } from '../../../theme/tokens';
 import { ADD_ROW, countTasks, DONE_ROW } from '../task-rows';
+import { AddSubtask } from './AddSubtask';
 import { TaskShell, TaskText } from './TaskShell';
 
 const styles = StyleSheet.create({
@@ -71,22 +70,6 @@ function DoneHeading(): ReactNode {
       </SectionHeading>
     </Touchable>
   );
-}
-
-export function AddSubtask({
-  parentId,
-  onAdded,
-}: {
-  parentId: string;
-  onAdded?: (id: string | undefined) => void;
-}): ReactNode {
-  const workspace = useWorkspace();
-  function add(titles: string[]): void {
-    const parent = workspace.view.get('task', parentId);
-    const ids = parent ? addTasks(workspace, under(parent), titles) : [];
-    onAdded?.(ids.at(-1));
-  }
-  return <QuickAdd label="Add a subtask" draftKey={ADD_ROW + parentId} onAdd={add} />;
 }
 
 /** Each row follows its own record, so that a tick renders no row but its own and its parent's. */
