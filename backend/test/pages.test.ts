@@ -33,6 +33,7 @@ it('describes the API with its fields', async () => {
   const { body } = await supertest(server.url).get('/docs-json').expect(200);
   const create = body.paths['/households/{h}/tasks'].post;
   expect(create.requestBody.content['application/json'].schema.properties.fields.properties.title.maxLength).toBe(200);
+  expect(create.responses['2XX'].content['application/json'].schema.properties).toHaveProperty('changes');
   expect(create.parameters.map(({ name }: { name: string }) => name)).toEqual(
     expect.arrayContaining(['h', 'Idempotency-Key']),
   );

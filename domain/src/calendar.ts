@@ -13,7 +13,7 @@ export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
 const ALL_DAY_STARTS = '09:00';
 /** iOS keeps only this many pending notifications. */
-export const MAX_SCHEDULED_REMINDERS = 64;
+const MAX_SCHEDULED_REMINDERS = 64;
 
 export type AgendaEntry<E, T> = { time: string | null } & ({ event: E } | { task: T });
 

@@ -4,7 +4,7 @@ import { Refusal } from './refusal.ts';
 
 const LAST_INSTANT = Date.UTC(9999, 11, 31);
 
-export function characterCount(text: string): number {
+function characterCount(text: string): number {
   return [...text].length;
 }
 
@@ -50,12 +50,6 @@ export function describeIssue(issue: z.core.$ZodIssue): string {
   if (issue.code === 'custom') return issue.message;
   if (issue.code === 'unrecognized_keys') return `"${issue.keys[0]?.slice(0, 60)}" is not a field that you can set`;
   return `${String(issue.path.at(-1) ?? 'Request')}: ${issue.message}`;
-}
-
-/** The message to show beside a field, or nothing when its value is fine. */
-export function problemWith(schema: z.ZodType, value: unknown): string | undefined {
-  const issue = schema.safeParse(value).error?.issues[0];
-  return issue && describeIssue(issue);
 }
 
 export function parseOrRefuse<T>(schema: z.ZodType<T>, value: unknown): T {

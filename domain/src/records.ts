@@ -94,10 +94,6 @@ export function isEntity<E extends EntityName>(record: Stored | undefined, entit
   return record?.entity === entity;
 }
 
-export function withId<E extends EntityName>(record: Stored<E>): WithId<E> {
-  return { ...record.fields, id: record.id };
-}
-
 /** What holds a record: its parent, else its list, else the household's pile named after its entity. */
 export function containerOf({ entity, fields }: Pick<Stored, 'entity' | 'fields'>): string {
   const { parentTaskId, listId } = fields as Partial<Fields<'task'>>;

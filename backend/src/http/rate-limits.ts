@@ -3,7 +3,7 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { minutes, ThrottlerStorageService } from '@nestjs/throttler';
 import { Settings } from '../settings.ts';
 
-export const RATES = {
+const RATES = {
   requestsPerUser: { limit: 3000, window: minutes(1), subject: 'requests' },
   anonymousPerAddress: { limit: 600, window: minutes(1), subject: 'requests' },
   passwordsPerAccount: { limit: 10, window: minutes(10), subject: 'sign-in attempts' },

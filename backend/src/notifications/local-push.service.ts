@@ -10,7 +10,7 @@ import { Signals, type Signal } from '../sync/signals.ts';
 import type { Subscription } from '../sync/subscription.ts';
 import { PushService, type PushRegistration } from './push.service.ts';
 
-export const PUSH_LIMITS = { users: 5000, unseenPerUser: 20, keptMs: 7 * DAY_MS, runGapMs: 60_000 } as const;
+const PUSH_LIMITS = { users: 5000, unseenPerUser: 20, keptMs: 7 * DAY_MS, runGapMs: 60_000 } as const;
 
 type Sent = Extract<Signal, { type: 'notice' }>;
 

@@ -1,7 +1,7 @@
 import { startServer, type RunningServer } from '../server.ts';
 import type { Settings, Storage } from '../settings.ts';
 
-export function describeStorage(storage: Storage): string {
+function describeStorage(storage: Storage): string {
   if (storage.kind === 'memory') return 'in memory, gone when this stops';
   if (storage.kind === 'sqlite') return storage.folder;
   return `PostgreSQL, database ${URL.parse(storage.url)?.pathname.slice(1) ?? ''}`;

@@ -4,7 +4,7 @@ import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
 import { Member } from '../auth/caller.ts';
 import { ChangeFeed } from './change-feed.ts';
-import { InHousehold } from './route-docs.ts';
+import { AnswersWithPage, InHousehold } from './route-docs.ts';
 
 const pageQuery = z.object({
   since: z.coerce.number().int().min(0).default(0),
@@ -17,6 +17,7 @@ export class ChangesController {
   constructor(private readonly feed: ChangeFeed) {}
 
   @Get()
+  @AnswersWithPage
   @ApiOperation({ summary: `Catch-up: the changes after a cursor, in rising order, ${LIMITS.changesPerPage} at most` })
   page(@Member() viewer: Viewer, @Query({ schema: pageQuery }) query: z.infer<typeof pageQuery>): Promise<ChangesPage> {
     return this.feed.page(viewer, query.since, Math.min(query.limit, LIMITS.changesPerPage));

@@ -12,7 +12,7 @@ import {
 import { Body, Controller, Delete, Param, Patch, Post, Query, type Type } from '@nestjs/common';
 import { z } from 'zod';
 import { IdempotencyKey, Member } from '../auth/caller.ts';
-import { InHousehold, Repeatable } from './route-docs.ts';
+import { InHousehold, SyncedWrite } from './route-docs.ts';
 import { WritePath } from './write-path.ts';
 
 export const idParams = z.object({ id: idSchema });
@@ -35,7 +35,7 @@ export function collectionController(entity: WritableEntity): Type {
     constructor(private readonly path: WritePath) {}
 
     @Post()
-    @Repeatable(`Creates one ${label}`)
+    @SyncedWrite(`Creates one ${label}`)
     create(
       @Member() viewer: Viewer,
       @IdempotencyKey() key: string | undefined,
@@ -45,7 +45,7 @@ export function collectionController(entity: WritableEntity): Type {
     }
 
     @Patch(':id')
-    @Repeatable(`Edits one ${label}; {deleted: false} is Undo`)
+    @SyncedWrite(`Edits one ${label}; {deleted: false} is Undo`)
     patch(
       @Member() viewer: Viewer,
       @IdempotencyKey() key: string | undefined,
@@ -56,7 +56,7 @@ export function collectionController(entity: WritableEntity): Type {
     }
 
     @Patch()
-    @Repeatable('Makes one edit to many records, skipping unknown ones')
+    @SyncedWrite('Makes one edit to many records, skipping unknown ones')
     patchMany(
       @Member() viewer: Viewer,
       @IdempotencyKey() key: string | undefined,
@@ -66,7 +66,7 @@ export function collectionController(entity: WritableEntity): Type {
     }
 
     @Delete(':id')
-    @Repeatable(`Deletes one ${label}, with whatever is under it`)
+    @SyncedWrite(`Deletes one ${label}, with whatever is under it`)
     delete(
       @Member() viewer: Viewer,
       @IdempotencyKey() key: string | undefined,

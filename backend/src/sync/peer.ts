@@ -2,7 +2,7 @@ import type { ServerMessage } from '@couples/domain';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../auth/caller.ts';
 
-export const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
+const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
 const NO_CLOSE_FRAME = 1006;
 
 /** One phone's socket. */

@@ -12,7 +12,7 @@ import { Log } from '../log.ts';
 import { LiveFeed } from './live-feed.ts';
 import { Peer } from './peer.ts';
 
-export const SOCKET_LIMITS = { perUser: 20, messageBytes: 1024, messagesPerBeat: 300, beatMs: 20_000 } as const;
+const SOCKET_LIMITS = { perUser: 20, messageBytes: 1024, messagesPerBeat: 300, beatMs: 20_000 } as const;
 const CLOSE = { goingAway: 1001, badMessage: 1008 } as const;
 const GOODBYE_MS = 1000;
 

@@ -6,7 +6,7 @@ import { IdempotencyKey, Member } from '../auth/caller.ts';
 import { Database } from '../database/database.ts';
 import { idParams } from '../sync/collection.controller.ts';
 import { readRecords } from '../sync/record-table.ts';
-import { InHousehold, Repeatable } from '../sync/route-docs.ts';
+import { InHousehold, SyncedWrite } from '../sync/route-docs.ts';
 import { WritePath } from '../sync/write-path.ts';
 
 const stepParams = idParams.extend({ step: z.enum(WISH_STEPS) });
@@ -22,7 +22,7 @@ export class WishesController {
 
   @Post('wishes/:id/:step')
   @HttpCode(200)
-  @Repeatable('Moves a wish along: claim, fulfil, confirm or reopen')
+  @SyncedWrite('Moves a wish along: claim, fulfil, confirm or reopen')
   step(
     @Member() viewer: Viewer,
     @IdempotencyKey() key: string | undefined,

@@ -39,7 +39,7 @@ export function writeAccount(account: Account | undefined): Promise<void> {
   return account ? setItemAsync(ACCOUNT_KEY, JSON.stringify(account)) : deleteItemAsync(ACCOUNT_KEY);
 }
 
-export const UNREACHABLE = 'Cannot reach the server. Check your connection and try again.';
+const UNREACHABLE = 'Cannot reach the server. Check your connection and try again.';
 
 /** A call that is not queued: it works now, or throws with the reason. */
 export async function askServer<Body>(call: ApiCall, token = useSession.getState().account?.token): Promise<Body> {
