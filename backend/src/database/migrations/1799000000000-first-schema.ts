@@ -31,7 +31,8 @@ const STATEMENTS = [
     "privateTo" text, "updatedAt" bigint NOT NULL, "sharedAt" bigint,
     PRIMARY KEY (id, "householdId"))`,
   `CREATE INDEX records_by_container ON records ("containerId", "householdId") WHERE "containerId" IS NOT NULL`,
-  `CREATE INDEX records_shared_feed ON records ("householdId", "sharedAt")`,
+  // Partial, so that a planner with stale statistics cannot read a whole household through it to find one id.
+  `CREATE INDEX records_shared_feed ON records ("householdId", "sharedAt") WHERE "sharedAt" IS NOT NULL`,
   `CREATE INDEX records_private_feed ON records ("privateTo", "householdId", "updatedAt") WHERE "privateTo" IS NOT NULL`,
   `CREATE INDEX records_to_purge ON records ("updatedAt") WHERE state IN ('deleted', 'cascaded')`,
 
