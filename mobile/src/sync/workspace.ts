@@ -98,7 +98,7 @@ export class Workspace {
     });
     this.receiver = new Receiver(ports, identity.householdId, this.replica, {
       onProgress: () => this.absorb(),
-      onNotification: (message) => (this.notify ? this.notify(message) : this.unheard.push(message)),
+      onNotification: (message) => this.passOn(message),
       onReachability: (canReceive) => {
         if (canReceive && !this.store.getState().canReceive) this.sender.nudge();
         this.report({ canReceive });
@@ -225,6 +225,13 @@ export class Workspace {
     // A record that has gone private leaves nothing behind but what this user typed.
     this.outbox.markRefused({ key, write, refusal, subject: status === 404 ? undefined : subject });
     this.absorb();
+  }
+
+  private passOn(message: NotificationMessage): void {
+    // It is worded from the view, which may still be gathering the changes that it speaks of.
+    if (this.staleIds.size > 0) this.replay();
+    if (this.notify) this.notify(message);
+    else this.unheard.push(message);
   }
 
   private end(ending: Ending): void {

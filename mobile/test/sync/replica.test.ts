@@ -65,6 +65,15 @@ describe('changes', () => {
   });
 });
 
+it('shows a flood of changes before the notification that follows it', async () => {
+  const { view, workspace, emit } = await live();
+  const counts: number[] = [];
+  workspace.onNotification(() => counts.push(view.within('task', LIST).length));
+  emit(...Array.from({ length: 50 }, (_, n) => task(randomUUID(), n + 2)));
+  emit({ type: 'notification', kind: 'taskAssigned', payload: { id: TASK, actorId: 'Ben' } });
+  expect(counts).toEqual([50]);
+});
+
 describe('storage', () => {
   const many = (count: number) => [list, ...Array.from({ length: count }, (_, n) => task(randomUUID(), n + 2))];
 

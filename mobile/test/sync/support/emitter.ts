@@ -1,4 +1,4 @@
-import type { Change, ChangesPage } from '@couples/domain';
+import type { Change, ChangesPage, ServerMessage } from '@couples/domain';
 import { randomUUID } from 'node:crypto';
 import type { Reply } from '../../../src/services/api-client';
 import type { KeyValueStorage, SocketEvents } from '../../../src/sync/ports';
@@ -34,7 +34,7 @@ export async function replayed(storage: KeyValueStorage) {
     workspace,
     calls,
     answer,
-    emit: (...changes: Change[]) => changes.forEach((each) => socket.onMessage(each)),
+    emit: (...messages: ServerMessage[]) => messages.forEach((each) => socket.onMessage(each)),
     subscribed: () => socket.onMessage({ type: 'subscribed' }),
     page: (changes: Change[], more = false) =>
       answer('/changes', {
