@@ -87,6 +87,8 @@ export function buildWeb() {
     'mobile/assets',
     'mobile/index.ts',
     'mobile/app.config.js',
+    'mobile/babel.config.js',
+    'mobile/metro.config.js',
     'package-lock.json',
   ];
   step('mobile/dist/.built', inputs, () => {

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
+import { Database } from '../src/database/database.ts';
+import { resetPassword } from '../src/operator/reset-password.ts';
 import { SocketServer } from '../src/sync/socket-server.ts';
 import { useServer } from './support/use-server.ts';
 
@@ -50,6 +52,14 @@ describe('the socket', () => {
       await lively.drain();
     }
     expect([await silent.closed, lively.socket.readyState]).toEqual([1006, WebSocket.OPEN]);
+  });
+
+  it('closes at the next beat when an operator’s command has ended its session', async () => {
+    const { a } = await server.couple();
+    const line = await a.listen();
+    await resetPassword(server.app.get(Database), `${a.id}@example.com`);
+    server.app.get(SocketServer).beat();
+    expect(await line.closed).toBe(4401);
   });
 
   it.each([
