@@ -19,7 +19,12 @@ export function isPrivateToOther(record: Stored, userId: string): boolean {
   return record.privateTo !== null && record.privateTo !== userId;
 }
 
-function isSeenByAll(record: Stored | undefined): boolean {
+/** The one rule for who sees a record, in catch-up, on the socket, in answers and in notifications. */
+export function canSee(record: Stored, userId: string): boolean {
+  return record.state === 'live' && !isPrivateToOther(record, userId);
+}
+
+export function isSeenByAll(record: Stored | undefined): boolean {
   return record?.state === 'live' && record.privateTo === null;
 }
 
@@ -28,12 +33,12 @@ export function publish(after: Stored, before: Published | undefined, updatedAt:
   return { ...after, updatedAt, sharedAt };
 }
 
-/** The one rule for who sees a record, in catch-up, on the socket, in answers and in notifications. */
+/** What a member is sent of a record: all of it, its removal, or nothing. */
 export function changeFor(record: Published, viewer: Viewer): Change | undefined {
   const { entity, id } = record;
   const updatedAt = record.privateTo === viewer.userId ? record.updatedAt : record.sharedAt;
   if (updatedAt === null) return undefined;
-  if (record.state === 'live' && !isPrivateToOther(record, viewer.userId)) {
+  if (canSee(record, viewer.userId)) {
     const identity = entity === 'member' ? {} : { id, householdId: viewer.householdId, updatedAt };
     return { type: 'change', entity, id, fields: { ...record.fields, ...identity }, updatedAt };
   }

@@ -1,4 +1,4 @@
-import { changeFor, noticeFor, type Viewer } from '@couples/domain';
+import { canSee, noticeFor } from '@couples/domain';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
 import { Log } from '../log.ts';
@@ -25,15 +25,12 @@ export class Notifier {
     });
     if (news.length === 0) return;
     const others = await this.database.run((sql) =>
-      sql.query<Viewer>(
-        'SELECT id AS "userId", "householdId", "joinedAt" FROM users WHERE "householdId" = ? AND id <> ?',
-        [householdId, actorId],
-      ),
+      sql.query<{ id: string }>('SELECT id FROM users WHERE "householdId" = ? AND id <> ?', [householdId, actorId]),
     );
-    for (const viewer of others) {
+    for (const { id } of others) {
       // One gesture is one notification, however many records it names.
-      const first = news.find(({ record }) => !('deleted' in (changeFor(record, viewer)?.fields ?? { deleted: true })));
-      if (first) this.push.send(viewer.userId, first.notice.kind, first.notice.payload);
+      const first = news.find(({ record }) => canSee(record, id));
+      if (first) this.push.send(id, first.notice.kind, first.notice.payload);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { takeWishStep } from '../entities/wish.ts';
 import { containerOf, type Fields, type Stored } from '../records.ts';
 import { Refusal } from '../refusal.ts';
-import { isPrivateToOther } from '../visibility.ts';
+import { isPrivateToOther, isSeenByAll } from '../visibility.ts';
 import type { Draft } from './draft.ts';
 import type { Edits, EntityRules } from './entity-rules.ts';
 import { ENTITY_RULES, idsNamedBy, type Patch, type WritableEntity, type Write } from './write.ts';
@@ -21,13 +21,9 @@ export function applyWrite(draft: Draft, write: Write): void {
   else if (write.op === 'patchMany') patchMany(draft, write.entity, write.ids, write.fields);
   else takeWishStep(draft, requireLive(requireVisible(draft, 'wish', write.id)), write.step);
 
-  if (write.private && idsNamedBy(write).some((id) => isShared(draft.get(id)))) {
+  if (write.private && idsNamedBy(write).some((id) => isSeenByAll(draft.get(id)))) {
     throw new Refusal(409, `This ${rulesOf(write.entity).label} is shared now, so your private edit was not saved`);
   }
-}
-
-function isShared(record: Stored | undefined): boolean {
-  return record?.state === 'live' && record.privateTo === null;
 }
 
 function isHidden(draft: Draft, record: Stored | undefined): boolean {
