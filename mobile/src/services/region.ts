@@ -1,5 +1,4 @@
-import { localDateOf, localMoment, localTimeOf, type DecimalMark, type Total, type Weekday } from '@couples/domain';
-import { addDays } from 'date-fns/addDays';
+import { daysBetween, localDateOf, localTimeOf, type DecimalMark, type Total, type Weekday } from '@couples/domain';
 import { getCalendars, getLocales } from 'expo-localization';
 import { currencyOf } from './region-currency';
 
@@ -41,14 +40,13 @@ export function formatTime(time: string): string {
   return formatDate('time', '2000-01-01', time);
 }
 
-const NEAR_DAYS = { Yesterday: -1, Today: 0, Tomorrow: 1 };
+const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export function formatDay(date: string, time?: string | null): string {
   const today = localDateOf(Date.now());
-  const near = Object.entries(NEAR_DAYS).find(
-    ([, days]) => localDateOf(addDays(localMoment(today, '12:00'), days)) === date,
-  );
-  const day = near?.[0] ?? formatDate(date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayAndYear', date);
+  const day =
+    NEAR_DAYS[daysBetween(today, date)] ??
+    formatDate(date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayAndYear', date);
   return time ? `${day}, ${formatTime(time)}` : day;
 }
 
