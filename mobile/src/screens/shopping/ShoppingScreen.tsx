@@ -3,17 +3,17 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListChooser, ListsButton, NoLists } from '../../components/ListChooser';
-import { QuickAdd } from '../../components/QuickAdd';
+import { ListsButton, NoLists } from '../../components/ListChooser';
+import { ListQuickAdd } from '../../components/ListQuickAdd';
 import { TabScreen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
-import { attemptWithUndo, showToast } from '../../components/toasts';
+import { attemptWithUndo } from '../../components/toasts';
 import { useLists } from '../../components/useLists';
 import { useReveal } from '../../components/useReveal';
 import { counted } from '../../components/wording';
 import { createRecord, deleteRecords } from '../../sync/edits';
 import { useView, useViewList, useWorkspace } from '../../sync/hooks';
-import type { Shown, View } from '../../sync/view';
+import type { View } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { ItemRow } from './components/ItemRow';
 
@@ -67,23 +67,15 @@ export function ShoppingScreen(): ReactNode {
     [listId],
   );
 
-  function add(list: Shown<'list'>, lines: string[]): void {
+  function add(toListId: string, lines: string[]): string[] {
     const names = lines.map((line) => parseOrRefuse(shoppingItemFields.shape.name, line));
-    const ids = names.map((name) => createRecord(workspace, 'shoppingItem', { listId: list.id, name }));
-    reveal(ids.at(-1), () => showToast(`Added to “${list.name}”`));
+    return names.map((name) => createRecord(workspace, 'shoppingItem', { listId: toListId, name }));
   }
 
   return (
     <TabScreen
       actions={<ListsButton kind="shopping" />}
-      footer={
-        chosen && (
-          <>
-            <ListChooser kind="shopping" />
-            <QuickAdd label="Add an item" draftKey="shopping" onAdd={(lines) => add(chosen, lines)} />
-          </>
-        )
-      }
+      footer={chosen && <ListQuickAdd list={chosen} label="Add an item" add={add} reveal={reveal} />}
     >
       <FlatList
         {...VIRTUALISED}

@@ -2,16 +2,15 @@ import { useCallback, type ReactNode } from 'react';
 import { DragList } from '../../components/DragList';
 import { EmptyState } from '../../components/EmptyState';
 import { InviteCard } from '../../components/InviteCard';
-import { ListChooser, ListsButton, NoLists } from '../../components/ListChooser';
-import { QuickAdd } from '../../components/QuickAdd';
+import { ListsButton, NoLists } from '../../components/ListChooser';
+import { ListQuickAdd } from '../../components/ListQuickAdd';
 import { TabScreen } from '../../components/Screen';
-import { showToast } from '../../components/toasts';
 import { useLists } from '../../components/useLists';
 import { useReveal } from '../../components/useReveal';
 import { usePreferences } from '../../services/preferences';
 import { useHousehold, useViewList, useWorkspace } from '../../sync/hooks';
 import { addTasks } from '../../sync/task-edits';
-import type { Shown, View } from '../../sync/view';
+import type { View } from '../../sync/view';
 import { TaskListRow } from './components/TaskListRow';
 import { useLingering } from './hooks/useLingering';
 import { move } from './task-actions';
@@ -39,22 +38,14 @@ export function TasksScreen(): ReactNode {
     if (task && landing) move(workspace, task, landing.place, landing.afterId);
   }
 
-  function add(list: Shown<'list'>, titles: string[]): void {
-    const ids = addTasks(workspace, { listId: list.id, parentTaskId: null }, titles);
-    reveal(ids.at(-1), () => showToast(`Added to “${list.name}”`));
+  function add(listId: string, titles: string[]): string[] {
+    return addTasks(workspace, { listId, parentTaskId: null }, titles);
   }
 
   return (
     <TabScreen
       actions={<ListsButton kind="task" />}
-      footer={
-        chosen && (
-          <>
-            <ListChooser kind="task" />
-            <QuickAdd label="Add a task" draftKey="task" onAdd={(titles) => add(chosen, titles)} />
-          </>
-        )
-      }
+      footer={chosen && <ListQuickAdd list={chosen} label="Add a task" add={add} reveal={reveal} />}
     >
       <DragList
         rows={rows}
