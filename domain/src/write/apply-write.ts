@@ -1,4 +1,4 @@
-import { takeWishStep } from '../entities/wish.ts';
+import { takeWishStep } from '../wishes/wish-rules.ts';
 import { containerOf, type Fields, type Stored } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 import { isPrivateToOther, isSeenByAll } from '../visibility.ts';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { checkInRules } from '../entities/check-in.ts';
-import { eventRules } from '../entities/event.ts';
-import { listRules } from '../entities/list.ts';
-import { shoppingItemRules } from '../entities/shopping-item.ts';
-import { taskRules } from '../entities/task.ts';
-import { wishRules, type WishStep } from '../entities/wish.ts';
+import { checkInRules } from '../spending/check-in-rules.ts';
+import { eventRules } from '../calendar/event-rules.ts';
+import { listRules } from '../lists/list-rules.ts';
+import { shoppingItemRules } from '../shopping/item-rules.ts';
+import { taskRules } from '../tasks/task-rules.ts';
+import { wishRules, type WishStep } from '../wishes/wish-rules.ts';
 import { idSchema, instantSchema } from '../field-schemas.ts';
 import { LIMITS } from '../limits.ts';
 import type { Edits, EntityRules } from './entity-rules.ts';

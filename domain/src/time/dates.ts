@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { Fields } from './records.ts';
+import type { Fields } from '../records.ts';
 
 export const DAY_MS = 86_400_000;
 

@@ -1,4 +1,4 @@
-import type { Fields, WithId } from './records.ts';
+import type { Fields, WithId } from '../records.ts';
 
 type Completion = Pick<Fields<'task'>, 'status' | 'doneBy' | 'doneAt'>;
 type Step = Pick<WithId<'task'>, 'id' | 'status' | 'doneAt'>;

@@ -1,6 +1,6 @@
-import { isEntity, type Stored } from './records.ts';
-import type { Notice, NoticeKind } from './wire.ts';
-import type { RecordEdit } from './write/draft.ts';
+import { isEntity, type Stored } from '../records.ts';
+import type { Notice, NoticeKind } from '../wire.ts';
+import type { RecordEdit } from '../write/draft.ts';
 
 function kindOf(before: Stored | undefined, after: Stored): NoticeKind | undefined {
   if (isEntity(after, 'shoppingItem')) return before ? undefined : 'itemAdded';

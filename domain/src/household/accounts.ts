@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { requiredText } from './field-schemas.ts';
-import { TEXT_LIMITS } from './limits.ts';
+import { requiredText } from '../field-schemas.ts';
+import { TEXT_LIMITS } from '../limits.ts';
 
 export const FORMER_MEMBER = 'Former member';
 export const INVITE_CODE_LENGTH = 6;

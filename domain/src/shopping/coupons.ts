@@ -1,5 +1,5 @@
-import { daysBetween } from './dates.ts';
-import type { Fields } from './records.ts';
+import { daysBetween } from '../time/dates.ts';
+import type { Fields } from '../records.ts';
 
 const WARNING_DAYS = 3;
 

@@ -1,6 +1,6 @@
-import { amountSchema, parseOrRefuse } from './field-schemas.ts';
-import type { EntityName } from './records.ts';
-import { Refusal } from './refusal.ts';
+import { amountSchema, parseOrRefuse } from '../field-schemas.ts';
+import type { EntityName } from '../records.ts';
+import { Refusal } from '../refusal.ts';
 
 export type DecimalMark = '.' | ',';
 

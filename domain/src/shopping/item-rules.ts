@@ -10,7 +10,7 @@ import {
 } from '../field-schemas.ts';
 import { TEXT_LIMITS } from '../limits.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
-import { followList, requireList } from './placement.ts';
+import { followList, requireList } from '../lists/placement.ts';
 
 export const shoppingItemFields = z.strictObject({
   listId: idSchema,
