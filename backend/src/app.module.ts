@@ -1,36 +1,20 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.ts';
-import { CalendarModule } from './calendar/calendar.module.ts';
 import { Database } from './database/database.ts';
 import { HouseholdModule } from './household/household.module.ts';
 import { RateLimits } from './http/rate-limits.ts';
 import { RootController } from './http/root.controller.ts';
-import { ListsModule } from './lists/lists.module.ts';
 import { Log } from './log.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
 import { Settings } from './settings.ts';
-import { ShoppingModule } from './shopping/shopping.module.ts';
 import { SpendingModule } from './spending/spending.module.ts';
 import { SupportController } from './support/support.controller.ts';
 import { SyncModule } from './sync/sync.module.ts';
-import { TasksModule } from './tasks/tasks.module.ts';
 import { UsersModule } from './users/users.module.ts';
 import { WishesModule } from './wishes/wishes.module.ts';
 
 @Module({
-  imports: [
-    SyncModule,
-    AuthModule,
-    UsersModule,
-    HouseholdModule,
-    ListsModule,
-    TasksModule,
-    ShoppingModule,
-    SpendingModule,
-    WishesModule,
-    CalendarModule,
-    NotificationsModule,
-  ],
+  imports: [SyncModule, AuthModule, UsersModule, HouseholdModule, SpendingModule, WishesModule, NotificationsModule],
   controllers: [RootController, SupportController],
 })
 export class AppModule {

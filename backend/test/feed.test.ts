@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
 import { Database } from '../src/database/database.ts';
 import { resetPassword } from '../src/operator/reset-password.ts';
-import { SocketServer } from '../src/sync/socket-server.ts';
+import { SocketServer } from '../src/sync/socket/socket-server.ts';
 import { useServer } from './support/use-server.ts';
 
 const server = useServer();

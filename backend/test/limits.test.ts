@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { RateLimits } from '../src/http/rate-limits.ts';
-import { LiveFeed } from '../src/sync/live-feed.ts';
+import { LiveFeed } from '../src/sync/socket/live-feed.ts';
 import { submitSignInPage } from './support/client.ts';
 import { startTestServer } from './support/server.ts';
 import { skipAhead, useServer } from './support/use-server.ts';

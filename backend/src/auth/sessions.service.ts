@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { hash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { Database } from '../database/database.ts';
-import { Signals } from '../sync/signals.ts';
+import { Signals } from '../sync/socket/signals.ts';
 import type { Caller } from './caller.ts';
 import { SessionEntity } from './session.entity.ts';
 

@@ -9,9 +9,8 @@ import { OperatorError } from '../operator-error.ts';
 import type { Storage } from '../settings.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import { Database } from './database.ts';
-import { FirstSchema1799000000000 } from './migrations/1799000000000-first-schema.ts';
+import { MIGRATIONS } from './migrations/index.ts';
 
-const MIGRATIONS = [FirstSchema1799000000000];
 const MIGRATION_LOCK = 7_001;
 
 export function sqliteFileIn(folder: string): string {

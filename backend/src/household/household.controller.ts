@@ -3,7 +3,7 @@ import { Body, Controller, HttpCode, Ip, Param, Post } from '@nestjs/common';
 import { z } from 'zod';
 import { IdempotencyKey, Member, SignedIn, type Caller } from '../auth/caller.ts';
 import { RateLimits } from '../http/rate-limits.ts';
-import { HouseholdParam, Repeatable } from '../sync/route-docs.ts';
+import { HouseholdParam, Repeatable } from '../http/route-docs.ts';
 import { MembershipService, type Household } from './membership.service.ts';
 
 const createBody = z.strictObject({ name: householdNameSchema });

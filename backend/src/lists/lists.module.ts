@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { collectionController } from '../sync/collection.controller.ts';
+import { collectionController } from '../sync/write/collection.controller.ts';
 
 @Module({ controllers: [collectionController('list')] })
 export class ListsModule {}

@@ -5,9 +5,9 @@ import { randomUUID } from 'node:crypto';
 import { Subject } from 'rxjs';
 import { SessionEntity } from '../auth/session.entity.ts';
 import { Database } from '../database/database.ts';
-import { LiveFeed } from '../sync/live-feed.ts';
-import { Signals, type Signal } from '../sync/signals.ts';
-import type { Subscription } from '../sync/subscription.ts';
+import { LiveFeed } from '../sync/socket/live-feed.ts';
+import { Signals, type Signal } from '../sync/socket/signals.ts';
+import type { Subscription } from '../sync/socket/subscription.ts';
 import { PushService, type PushRegistration } from './push.service.ts';
 
 const PUSH_LIMITS = { users: 5000, unseenPerUser: 20, keptMs: 7 * DAY_MS, runGapMs: 60_000 } as const;

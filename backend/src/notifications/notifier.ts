@@ -2,8 +2,8 @@ import { canSee, noticeFor } from '@couples/domain';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.ts';
 import { Log } from '../log.ts';
-import type { Commit } from '../sync/locked-household.ts';
-import { WritePath } from '../sync/write-path.ts';
+import type { Commit } from '../sync/write/locked-household.ts';
+import { WritePath } from '../sync/write/write-path.ts';
 import { PushService } from './push.service.ts';
 
 /** Turns commits into notifications. A repeated write commits no change, so it notifies nobody. */

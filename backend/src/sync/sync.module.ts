@@ -1,16 +1,18 @@
+import { WRITABLE_ENTITIES } from '@couples/domain';
 import { Global, Module } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.ts';
-import { ChangeFeed } from './change-feed.ts';
-import { ChangesController } from './changes.controller.ts';
+import { ChangeFeed } from './feed/change-feed.ts';
+import { ChangesController } from './feed/changes.controller.ts';
 import { Housekeeping } from './housekeeping.ts';
-import { LiveFeed } from './live-feed.ts';
-import { Signals } from './signals.ts';
-import { SocketServer } from './socket-server.ts';
-import { WritePath } from './write-path.ts';
+import { LiveFeed } from './socket/live-feed.ts';
+import { Signals } from './socket/signals.ts';
+import { SocketServer } from './socket/socket-server.ts';
+import { collectionController } from './write/collection.controller.ts';
+import { WritePath } from './write/write-path.ts';
 
 @Global()
 @Module({
-  controllers: [ChangesController],
+  controllers: [ChangesController, ...WRITABLE_ENTITIES.map(collectionController)],
   providers: [WritePath, ChangeFeed, LiveFeed, Signals, SocketServer, SessionsService, Housekeeping],
   exports: [WritePath, LiveFeed, Signals, SessionsService],
 })

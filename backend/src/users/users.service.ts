@@ -5,8 +5,8 @@ import { SessionEntity } from '../auth/session.entity.ts';
 import { Database } from '../database/database.ts';
 import { MembershipService } from '../household/membership.service.ts';
 import { householdsKnowing, purgePrivateTo } from '../sync/record-table.ts';
-import { Signals } from '../sync/signals.ts';
-import { WritePath } from '../sync/write-path.ts';
+import { Signals } from '../sync/socket/signals.ts';
+import { WritePath } from '../sync/write/write-path.ts';
 import { UserEntity } from './user.entity.ts';
 
 @Injectable()

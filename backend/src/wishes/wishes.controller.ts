@@ -4,10 +4,10 @@ import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
 import { IdempotencyKey, Member } from '../auth/caller.ts';
 import { Database } from '../database/database.ts';
-import { idParams } from '../sync/collection.controller.ts';
+import { idParams } from '../sync/write/collection.controller.ts';
 import { readRecords } from '../sync/record-table.ts';
-import { InHousehold, SyncedWrite } from '../sync/route-docs.ts';
-import { WritePath } from '../sync/write-path.ts';
+import { InHousehold, SyncedWrite } from '../http/route-docs.ts';
+import { WritePath } from '../sync/write/write-path.ts';
 
 const stepParams = idParams.extend({ step: z.enum(WISH_STEPS) });
 const stepBody = z.strictObject({ editedAt: writeEnvelope.editedAt });

@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
-import { collectionController } from '../sync/collection.controller.ts';
 import { WishesController } from './wishes.controller.ts';
 
-@Module({ controllers: [collectionController('wish'), WishesController] })
+@Module({ controllers: [WishesController] })
 export class WishesModule {}

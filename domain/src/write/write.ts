@@ -20,6 +20,8 @@ export const ENTITY_RULES: { [E in WritableEntity]: EntityRules<E> } = {
   event: eventRules,
 };
 
+export const WRITABLE_ENTITIES = Object.keys(ENTITY_RULES) as WritableEntity[];
+
 export type Patch<E extends WritableEntity = WritableEntity> = Edits<E> & { deleted?: boolean };
 
 /** What someone did, before it has a time. */

@@ -1,6 +1,6 @@
 import { idsNamedBy, type Stored } from '@couples/domain';
 import assert from 'node:assert/strict';
-import type { Commit } from '../../../../backend/src/sync/locked-household.ts';
+import type { Commit } from '../../../../backend/src/sync/write/locked-household.ts';
 import type { Workspace } from '../../../src/sync/workspace';
 import type { SimulatedPhone } from './phone';
 

@@ -2,7 +2,7 @@ import type { InternalAxiosRequestConfig } from 'axios';
 import assert from 'node:assert/strict';
 import crypto from 'node:crypto';
 import { syncBuiltinESMExports } from 'node:module';
-import { WritePath } from '../../../../backend/src/sync/write-path.ts';
+import { WritePath } from '../../../../backend/src/sync/write/write-path.ts';
 import type { Client } from '../../../../backend/test/support/client.ts';
 import type { TestServer } from '../../../../backend/test/support/server.ts';
 import { Network } from './network';

@@ -1,5 +1,5 @@
 import { Refusal, type RefusalStatus } from '@couples/domain';
-import type { Sql } from '../database/sql.ts';
+import type { Sql } from '../../database/sql.ts';
 
 /** What a write came to: the ids of its records, never their content, or its refusal. */
 export type Outcome = { ids: string[] } | { status: RefusalStatus; message: string };

@@ -11,8 +11,8 @@ import {
 } from '@couples/domain';
 import { Body, Controller, Delete, Param, Patch, Post, Query, type Type } from '@nestjs/common';
 import { z } from 'zod';
-import { IdempotencyKey, Member } from '../auth/caller.ts';
-import { InHousehold, SyncedWrite } from './route-docs.ts';
+import { IdempotencyKey, Member } from '../../auth/caller.ts';
+import { InHousehold, SyncedWrite } from '../../http/route-docs.ts';
 import { WritePath } from './write-path.ts';
 
 export const idParams = z.object({ id: idSchema });

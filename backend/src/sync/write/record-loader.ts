@@ -1,6 +1,6 @@
 import { containerOf, RecordLayer, Refusal, type Published, type RecordSource, type Stored } from '@couples/domain';
-import type { Sql } from '../database/sql.ts';
-import { readRecords } from './record-table.ts';
+import type { Sql } from '../../database/sql.ts';
+import { readRecords } from '../record-table.ts';
 
 /**
  * Feeds the database to the rules, which are synchronous and pure. It runs them, notes what they asked for

@@ -1,7 +1,7 @@
 import { changesFor, type Change, type ChangesPage, type Viewer } from '@couples/domain';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database.ts';
-import { readFeed } from './record-table.ts';
+import { Database } from '../../database/database.ts';
+import { readFeed } from '../record-table.ts';
 
 const MIN_BATCH = 100;
 

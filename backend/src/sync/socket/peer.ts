@@ -1,6 +1,6 @@
 import type { ServerMessage } from '@couples/domain';
 import type { WebSocket } from 'ws';
-import type { Caller } from '../auth/caller.ts';
+import type { Caller } from '../../auth/caller.ts';
 
 const MAX_UNREAD_BYTES = 4 * 1024 * 1024;
 const NO_CLOSE_FRAME = 1006;

@@ -11,11 +11,11 @@ import {
 } from '@couples/domain';
 import { Injectable } from '@nestjs/common';
 import { Subject } from 'rxjs';
-import { notMember, viewerOf } from '../auth/caller.ts';
-import { Database, type Transaction } from '../database/database.ts';
+import { notMember, viewerOf } from '../../auth/caller.ts';
+import { Database, type Transaction } from '../../database/database.ts';
 import { LockedHousehold, type Commit } from './locked-household.ts';
 import { onceOnly, readWriter, unlessRefused } from './receipts.ts';
-import { isIdInOtherHousehold, readRecords } from './record-table.ts';
+import { isIdInOtherHousehold, readRecords } from '../record-table.ts';
 
 function idsMentionedIn(write: Write): string[] {
   const fields = write.op === 'step' ? [] : Object.entries(write.fields);

@@ -4,11 +4,11 @@ import { HttpAdapterHost } from '@nestjs/core';
 import type { IncomingMessage, Server } from 'node:http';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { z } from 'zod';
-import { signedOut, type Caller } from '../auth/caller.ts';
-import { bearerTokenOf, SessionsService } from '../auth/sessions.service.ts';
-import { RateLimits } from '../http/rate-limits.ts';
-import { describeFailure } from '../http/refusal.filter.ts';
-import { Log } from '../log.ts';
+import { signedOut, type Caller } from '../../auth/caller.ts';
+import { bearerTokenOf, SessionsService } from '../../auth/sessions.service.ts';
+import { RateLimits } from '../../http/rate-limits.ts';
+import { describeFailure } from '../../http/refusal.filter.ts';
+import { Log } from '../../log.ts';
 import { LiveFeed } from './live-feed.ts';
 import { Peer } from './peer.ts';
 

@@ -1,7 +1,7 @@
 import { changesFor, CLOSE_CODES, LIMITS, type Viewer } from '@couples/domain';
-import type { Caller } from '../auth/caller.ts';
-import type { ChangeFeed } from './change-feed.ts';
-import type { Commit } from './locked-household.ts';
+import type { Caller } from '../../auth/caller.ts';
+import type { ChangeFeed } from '../feed/change-feed.ts';
+import type { Commit } from '../write/locked-household.ts';
 import type { Peer } from './peer.ts';
 
 const SERVER_FAULT = 1011;

@@ -1,14 +1,14 @@
 import { CLOSE_CODES } from '@couples/domain';
 import { Injectable } from '@nestjs/common';
 import { Subject } from 'rxjs';
-import { SessionsService } from '../auth/sessions.service.ts';
-import { Log } from '../log.ts';
-import { ChangeFeed } from './change-feed.ts';
+import { SessionsService } from '../../auth/sessions.service.ts';
+import { Log } from '../../log.ts';
+import { ChangeFeed } from '../feed/change-feed.ts';
 import type { Peer } from './peer.ts';
 import { SetMap } from './set-map.ts';
 import { Signals, type Signal } from './signals.ts';
 import { Subscription } from './subscription.ts';
-import { WritePath } from './write-path.ts';
+import { WritePath } from '../write/write-path.ts';
 
 /** This process's sockets, and what each is owed. */
 @Injectable()

@@ -1,8 +1,8 @@
 import type { Notice } from '@couples/domain';
 import { Injectable, type OnApplicationShutdown, type OnModuleInit } from '@nestjs/common';
 import { Subject } from 'rxjs';
-import { Log } from '../log.ts';
-import { Settings } from '../settings.ts';
+import { Log } from '../../log.ts';
+import { Settings } from '../../settings.ts';
 import { PostgresChannel } from './postgres-channel.ts';
 
 export type Signal =
