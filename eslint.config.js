@@ -7,6 +7,32 @@ import tseslint from 'typescript-eslint';
 const SOURCE = ['{domain,backend,mobile}/src/**/*.{ts,tsx}'];
 const EXTENSIONS = ['.ts', '.tsx', '.js'];
 
+/** A folder imports only from those after it. */
+const APP_LAYERS = [
+  'navigation',
+  'screens',
+  'notifications',
+  'components',
+  'hooks',
+  'stores',
+  'utils',
+  'session',
+  'sync',
+  'services',
+  'theme',
+];
+
+const upwardImports = (root, layers) =>
+  layers.flatMap((layer, index) =>
+    layers.slice(0, index).map((above) => ({
+      target: `${root}/${layer}`,
+      from: `${root}/${above}`,
+      // The table of routes is types only, and every screen needs its own.
+      except: above === 'navigation' ? ['./routes.ts'] : [],
+      message: 'Imports run one way: see docs/architecture.md.',
+    })),
+  );
+
 const forbid = (files, group, message) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
@@ -27,6 +53,13 @@ export default tseslint.config(
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
+      'import-x/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       eqeqeq: 'error',
     },
   },
@@ -45,11 +78,9 @@ export default tseslint.config(
   { files: ['mobile/*.js', 'mobile/test/screens/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['mobile/test/screens/**'], languageOptions: { globals: globals.jest } },
   forbid(['domain/src/**'], ['node:*', 'react*'], 'The rules are plain TypeScript, with no I/O.'),
-  forbid(
-    ['mobile/src/sync/**'],
-    ['react-native*', 'expo*', '**/components/*', '**/screens/**'],
-    'Sync must run in Node.',
-  ),
-  forbid(['mobile/src/services/**'], ['**/components/*', '**/screens/**', '**/session/*'], 'Imports run one way.'),
-  forbid(['mobile/src/{components,session}/**'], ['**/screens/**'], 'Imports run one way.'),
+  forbid(['mobile/src/sync/**'], ['react', 'react-native*', 'expo*'], 'Sync must run in Node.'),
+  {
+    files: SOURCE,
+    rules: { 'import-x/no-restricted-paths': ['error', { zones: upwardImports('mobile/src', APP_LAYERS) }] },
+  },
 );

@@ -4,7 +4,11 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/screens/*.test.tsx'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/screens/native-modules.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/screens/native-modules.js',
+    '<rootDir>/test/screens/fake-server.ts',
+  ],
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED}))`],
   moduleNameMapper: {
     '^@couples/domain$': '<rootDir>/../domain/src/index.ts',

@@ -4,9 +4,9 @@ import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
 import { IdempotencyKey, Member } from '../auth/caller.ts';
 import { Database } from '../database/database.ts';
-import { idParams } from '../sync/write/collection.controller.ts';
-import { readRecords } from '../sync/record-table.ts';
 import { InHousehold, SyncedWrite } from '../http/route-docs.ts';
+import { readRecords } from '../sync/record-table.ts';
+import { idParams } from '../sync/write/collection.controller.ts';
 import { WritePath } from '../sync/write/write-path.ts';
 
 const stepParams = idParams.extend({ step: z.enum(WISH_STEPS) });

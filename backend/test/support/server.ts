@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { freePort } from '../../../scripts/free-port.js';
 import { SessionsService } from '../../src/auth/sessions.service.ts';
 import { Database } from '../../src/database/database.ts';
 import { startServer } from '../../src/server.ts';
 import { readSettings } from '../../src/settings.ts';
 import { UserEntity } from '../../src/users/user.entity.ts';
 import { Client, pairUp } from './client.ts';
-import { freePort } from '../../../scripts/free-port.js';
 import { POSTGRES_URL, scratchStore } from './storage.ts';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -4,8 +4,8 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
 import { startOfWeek } from 'date-fns/startOfWeek';
-import { DAY_MS, dueParts, localDateOf, localMoment, type Due } from '../time/dates.ts';
 import type { Fields } from '../records.ts';
+import { DAY_MS, dueParts, localDateOf, localMoment, type Due } from '../time/dates.ts';
 
 type Event = Fields<'event'>;
 /** 0 is Sunday. */

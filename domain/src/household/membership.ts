@@ -1,10 +1,10 @@
-import { DAY_MS } from '../time/dates.ts';
 import { LIMITS } from '../limits.ts';
 import type { Fields, Stored } from '../records.ts';
 import { Refusal } from '../refusal.ts';
-import type { Draft } from '../write/draft.ts';
 import { releaseLeaver } from '../tasks/task-rules.ts';
+import { DAY_MS } from '../time/dates.ts';
 import { reopenIfClaimerLeft } from '../wishes/wish-rules.ts';
+import type { Draft } from '../write/draft.ts';
 
 export const STARTER_LISTS = [
   { kind: 'task', name: 'To do' },

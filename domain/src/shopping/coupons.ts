@@ -1,5 +1,5 @@
-import { daysBetween } from '../time/dates.ts';
 import type { Fields } from '../records.ts';
+import { daysBetween } from '../time/dates.ts';
 
 const WARNING_DAYS = 3;
 

@@ -9,8 +9,8 @@ import {
   requiredText,
 } from '../field-schemas.ts';
 import { TEXT_LIMITS } from '../limits.ts';
-import type { EntityRules } from '../write/entity-rules.ts';
 import { followList, requireList } from '../lists/placement.ts';
+import type { EntityRules } from '../write/entity-rules.ts';
 
 export const shoppingItemFields = z.strictObject({
   listId: idSchema,

@@ -1,12 +1,12 @@
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { DAY_MS } from '../time/dates.ts';
-import { UNNAMED_PLACE } from './check-in-rules.ts';
-import { metresBetween, nearest, type Coordinates } from './geography.ts';
 import { LIMITS } from '../limits.ts';
 import { fromHundredths, toHundredths } from '../money/amounts.ts';
 import type { WithId } from '../records.ts';
+import { DAY_MS } from '../time/dates.ts';
 import type { Venue } from '../wire.ts';
+import { UNNAMED_PLACE } from './check-in-rules.ts';
+import { metresBetween, nearest, type Coordinates } from './geography.ts';
 
 type CheckIn = WithId<'checkIn'>;
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { DAY_MS } from '../time/dates.ts';
 import { idSchema, instantSchema, noteSchema, orderSchema, patchOf, requiredText } from '../field-schemas.ts';
 import { LIMITS, TEXT_LIMITS } from '../limits.ts';
+import { audienceOf, followList, requireContainer, requireList } from '../lists/placement.ts';
 import type { Stored } from '../records.ts';
 import { Refusal } from '../refusal.ts';
-import { statusFromSubtasks } from './subtasks.ts';
+import { DAY_MS } from '../time/dates.ts';
 import type { Draft } from '../write/draft.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
-import { audienceOf, followList, requireContainer, requireList } from '../lists/placement.ts';
+import { statusFromSubtasks } from './subtasks.ts';
 
 type Task = Stored<'task'>;
 

@@ -1,7 +1,7 @@
-import { takeWishStep } from '../wishes/wish-rules.ts';
 import { containerOf, type Fields, type Stored } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 import { isPrivateToOther, isSeenByAll } from '../visibility.ts';
+import { takeWishStep } from '../wishes/wish-rules.ts';
 import type { Draft } from './draft.ts';
 import type { Edits, EntityRules } from './entity-rules.ts';
 import { ENTITY_RULES, idsNamedBy, type Patch, type WritableEntity, type Write } from './write.ts';

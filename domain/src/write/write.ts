@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { checkInRules } from '../spending/check-in-rules.ts';
 import { eventRules } from '../calendar/event-rules.ts';
-import { listRules } from '../lists/list-rules.ts';
-import { shoppingItemRules } from '../shopping/item-rules.ts';
-import { taskRules } from '../tasks/task-rules.ts';
-import { wishRules, type WishStep } from '../wishes/wish-rules.ts';
 import { idSchema, instantSchema } from '../field-schemas.ts';
 import { LIMITS } from '../limits.ts';
+import { listRules } from '../lists/list-rules.ts';
+import { shoppingItemRules } from '../shopping/item-rules.ts';
+import { checkInRules } from '../spending/check-in-rules.ts';
+import { taskRules } from '../tasks/task-rules.ts';
+import { wishRules, type WishStep } from '../wishes/wish-rules.ts';
 import type { Edits, EntityRules } from './entity-rules.ts';
 
 export type WritableEntity = 'list' | 'task' | 'shoppingItem' | 'checkIn' | 'wish' | 'event';

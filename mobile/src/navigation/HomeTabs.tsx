@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../components/Icon';
+import { Icon } from '../components/basics/Icon';
 import { useNotifications } from '../notifications/useNotifications';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ShoppingScreen } from '../screens/shopping/ShoppingScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { WishesScreen } from '../screens/wishes/WishesScreen';
+import type { IconName } from '../theme/icons';
 import { useColors } from '../theme/theme';
 import { SIZE, SPACE, TYPE } from '../theme/tokens';
 import type { TabRoutes } from './routes';

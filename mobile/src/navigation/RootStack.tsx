@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useSyncState } from '../hooks/useWorkspace';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { EventEditorScreen } from '../screens/calendar/EventEditorScreen';
 import { HouseholdSetupScreen } from '../screens/household/HouseholdSetupScreen';
@@ -15,7 +16,6 @@ import { NoLongerMemberScreen, SyncStatusScreen } from '../screens/sync/SyncStat
 import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
 import { WishDetailScreen } from '../screens/wishes/WishDetailScreen';
 import { WishEditorScreen } from '../screens/wishes/WishEditorScreen';
-import { useSyncState } from '../sync/hooks';
 import { HomeTabs } from './HomeTabs';
 import type { StackRoutes } from './routes';
 

@@ -1,10 +1,10 @@
 import type { DueReminder, Notice, NotificationMessage } from '@couples/domain';
-import { counted } from '../components/wording';
 import type { LocalNotification, ScheduledNotification } from '../services/local-notification';
 import { TOPIC_OF, type NotificationTopic } from '../services/preferences';
 import { formatDate, formatTime } from '../services/region';
 import type { Shown } from '../sync/view';
 import type { Workspace } from '../sync/workspace';
+import { counted } from '../utils/wording';
 
 /** Nothing, if the record is no longer in this member's sight. */
 function wordNotice(

@@ -5,11 +5,11 @@ import { useCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { useToday } from '../components/useNow';
+import { useToday } from '../hooks/useNow';
+import { useRecords, useSyncState, useWorkspace } from '../hooks/useWorkspace';
 import { notifier } from '../services/notifier';
 import { usePreferences } from '../services/preferences';
 import { askServer } from '../session/session-store';
-import { useRecords, useSyncState, useWorkspace } from '../sync/hooks';
 import { wordMessage, wordReminder } from './notice-wording';
 
 const SCREEN_OF = { task: 'TaskDetail', shoppingItem: 'ItemDetail', wish: 'WishDetail', event: 'EventEditor' } as const;

@@ -1,5 +1,15 @@
-import type { ServerMessage } from '@couples/domain';
-import type { Socket, SocketEvents } from '../sync/ports';
+import type { ClientMessage, ServerMessage } from '@couples/domain';
+
+export interface SocketEvents {
+  onOpen(): void;
+  onMessage(message: ServerMessage): void;
+  onClose(): void;
+}
+
+export interface Socket {
+  send(message: ClientMessage): void;
+  close(): void;
+}
 
 export function socketUrl(serverUrl: string): string {
   return `${serverUrl.replace(/^http/, 'ws')}/ws`;

@@ -1,5 +1,5 @@
-import type { ClientMessage, ServerMessage } from '@couples/domain';
 import type { ApiClient } from '../services/api-client';
+import type { Socket, SocketEvents } from '../services/socket';
 
 /** The part of AsyncStorage that sync uses. */
 export interface KeyValueStorage {
@@ -7,17 +7,6 @@ export interface KeyValueStorage {
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiSet(pairs: [string, string][]): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
-}
-
-export interface SocketEvents {
-  onOpen(): void;
-  onMessage(message: ServerMessage): void;
-  onClose(): void;
-}
-
-export interface Socket {
-  send(message: ClientMessage): void;
-  close(): void;
 }
 
 export interface Clock {

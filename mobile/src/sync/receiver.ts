@@ -1,5 +1,6 @@
 import { LIMITS, type ChangesPage, type NotificationMessage, type ServerMessage } from '@couples/domain';
-import type { Socket, SyncPorts } from './ports';
+import type { Socket } from '../services/socket';
+import type { SyncPorts } from './ports';
 import type { Replica } from './replica';
 import { backoffMs, Timer } from './timer';
 

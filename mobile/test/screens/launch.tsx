@@ -5,26 +5,9 @@ import { randomUUID } from 'node:crypto';
 import { App } from '../../src/App';
 import { resetPreferences } from '../../src/services/preferences';
 import { useSession, writeAccount } from '../../src/session/session-store';
+import { server } from './fake-server';
 
 export const [ANA, BEN, HOME, TO_DO, GROCERIES] = Array.from({ length: 5 }, () => randomUUID());
-
-// The server here is an emitter: catch-up answers with the household's records, and writes stay pending.
-const mockServer = { changes: [] as object[], calls: [] as object[] };
-jest.mock('../../src/services/api-client', () => ({
-  createApiClient: () => (call: { path: string }) => {
-    mockServer.calls.push(call);
-    const body = {
-      changes: mockServer.changes,
-      cursor: mockServer.changes.length,
-      more: false,
-      now: Date.now(),
-      generation: 'g',
-      joinedAt: 0,
-    };
-    return call.path.includes('/changes') ? Promise.resolve({ kind: 'ok', body }) : new Promise(() => undefined);
-  },
-}));
-export const server = mockServer;
 
 export class FakeSocket {
   static latest: FakeSocket;

@@ -3,7 +3,8 @@ import { useCalendars } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import type { StoreApi } from 'zustand';
-import { ANA, BEN, FakeSocket, launch, press, server, settle, TO_DO } from './launch';
+import { server } from './fake-server';
+import { ANA, BEN, FakeSocket, launch, press, settle, TO_DO } from './launch';
 
 const { phone } = Notifications as never as {
   phone: { permission: string; scheduled: Scheduled[]; shown: Scheduled[]; tap(response: object): void };

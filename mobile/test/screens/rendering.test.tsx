@@ -1,8 +1,8 @@
 import { launch, press, TO_DO } from './launch';
 
 const mockRendered: string[] = [];
-jest.mock('../../src/components/Checkbox', () => {
-  const real = jest.requireActual('../../src/components/Checkbox');
+jest.mock('../../src/components/forms/Checkbox', () => {
+  const real = jest.requireActual('../../src/components/forms/Checkbox');
   return { ...real, Checkbox: (props: { label: string }) => (mockRendered.push(props.label), real.Checkbox(props)) };
 });
 

@@ -2,9 +2,10 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useAuthRequest } from 'expo-auth-session';
 import { Platform } from 'react-native';
-import { ANA, FakeSocket, GROCERIES, HOME, launch, openTab, press, server, settle, TO_DO } from './launch';
 import { App } from '../../src/App';
 import { useSession, writeAccount } from '../../src/session/session-store';
+import { server } from './fake-server';
+import { ANA, FakeSocket, GROCERIES, HOME, launch, openTab, press, settle, TO_DO } from './launch';
 
 const queued = () =>
   useSession

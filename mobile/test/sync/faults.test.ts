@@ -1,8 +1,8 @@
 import { DAY_MS } from '@couples/domain';
 import { expect, it } from 'vitest';
 import { Database } from '../../../backend/src/database/database.ts';
+import { moveTask } from '../../src/screens/tasks/task-edits';
 import { createRecord, deleteRecords, patchRecords, stepWish } from '../../src/sync/edits';
-import { moveTask } from '../../src/sync/task-edits';
 import { server, twoPhones } from './support/two-phones';
 
 const numbered = (count: number, name = 'Task') => Array.from({ length: count }, (_, n) => `${name} ${n}`);

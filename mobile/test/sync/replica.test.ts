@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { addTasks } from '../../src/screens/tasks/task-edits';
 import { patchRecords } from '../../src/sync/edits';
-import { addTasks } from '../../src/sync/task-edits';
 import { change, IDENTITY, replayed } from './support/emitter';
 import { MemoryStorage } from './support/memory-storage';
 

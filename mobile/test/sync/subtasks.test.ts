@@ -1,7 +1,6 @@
 import { Refusal } from '@couples/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { createRecord, deleteRecords, patchRecords } from '../../src/sync/edits';
 import {
   addTasks,
   moveTask,
@@ -10,7 +9,8 @@ import {
   toggleTask,
   uncheckAll,
   under,
-} from '../../src/sync/task-edits';
+} from '../../src/screens/tasks/task-edits';
+import { createRecord, deleteRecords, patchRecords } from '../../src/sync/edits';
 import type { Applied } from '../../src/sync/workspace';
 import { tasksOf } from './support/contents';
 import { assertSubtaskRules } from './support/subtask-rules';

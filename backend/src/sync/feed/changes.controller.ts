@@ -3,8 +3,8 @@ import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { z } from 'zod';
 import { Member } from '../../auth/caller.ts';
-import { ChangeFeed } from './change-feed.ts';
 import { AnswersWithPage, InHousehold } from '../../http/route-docs.ts';
+import { ChangeFeed } from './change-feed.ts';
 
 const pageQuery = z.object({
   since: z.coerce.number().int().min(0).default(0),

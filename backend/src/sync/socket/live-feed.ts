@@ -4,11 +4,11 @@ import { Subject } from 'rxjs';
 import { SessionsService } from '../../auth/sessions.service.ts';
 import { Log } from '../../log.ts';
 import { ChangeFeed } from '../feed/change-feed.ts';
+import { WritePath } from '../write/write-path.ts';
 import type { Peer } from './peer.ts';
 import { SetMap } from './set-map.ts';
 import { Signals, type Signal } from './signals.ts';
 import { Subscription } from './subscription.ts';
-import { WritePath } from '../write/write-path.ts';
 
 /** This process's sockets, and what each is owed. */
 @Injectable()

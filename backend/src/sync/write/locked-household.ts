@@ -1,8 +1,8 @@
 import { Draft, isNews, publish, type Published, type RecordEdit } from '@couples/domain';
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../database/database.ts';
-import { RecordLoader } from './record-loader.ts';
 import { saveRecords } from '../record-table.ts';
+import { RecordLoader } from './record-loader.ts';
 
 /** What one transaction changed, and the stretch of the household's feed that it fills. */
 export interface Commit {

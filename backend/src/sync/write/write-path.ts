@@ -13,9 +13,9 @@ import { Injectable } from '@nestjs/common';
 import { Subject } from 'rxjs';
 import { notMember, viewerOf } from '../../auth/caller.ts';
 import { Database, type Transaction } from '../../database/database.ts';
+import { isIdInOtherHousehold, readRecords } from '../record-table.ts';
 import { LockedHousehold, type Commit } from './locked-household.ts';
 import { onceOnly, readWriter, unlessRefused } from './receipts.ts';
-import { isIdInOtherHousehold, readRecords } from '../record-table.ts';
 
 function idsMentionedIn(write: Write): string[] {
   const fields = write.op === 'step' ? [] : Object.entries(write.fields);

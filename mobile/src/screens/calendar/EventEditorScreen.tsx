@@ -1,16 +1,16 @@
 import { eventFields, parseOrRefuse, type Reminder } from '@couples/domain';
 import type { ReactNode } from 'react';
-import { Button, IconButton } from '../../components/Button';
-import { Card, CardRow } from '../../components/Card';
-import { showMenu } from '../../components/dialogs';
-import { Field } from '../../components/Field';
-import { GoneScreen } from '../../components/GoneScreen';
-import { MomentRow } from '../../components/MomentRow';
-import { FormScroll, StackScreen } from '../../components/Screen';
-import { SwitchRow } from '../../components/SwitchRow';
-import { useForm } from '../../components/useForm';
-import { useRecordForm } from '../../components/useRecordForm';
+import { Button, IconButton } from '../../components/basics/Button';
+import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { Field } from '../../components/forms/Field';
+import { MomentRow } from '../../components/forms/MomentRow';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { Card, CardRow } from '../../components/layout/Card';
+import { FormScroll, StackScreen } from '../../components/layout/Screen';
+import { useForm } from '../../hooks/useForm';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { showMenu } from '../../stores/dialogs';
 
 const DEFAULT_START = '18:00';
 const REMINDERS: Record<Reminder, string> = {

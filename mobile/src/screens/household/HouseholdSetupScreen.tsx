@@ -1,11 +1,11 @@
 import { householdNameSchema, inviteCodeSchema, parseOrRefuse } from '@couples/domain';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Button, IconButton } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { Label } from '../../components/Label';
-import { FormScroll, Frame } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { useServerAction } from '../../components/useServerAction';
+import { Button, IconButton } from '../../components/basics/Button';
+import { Label } from '../../components/basics/Label';
+import { Field } from '../../components/forms/Field';
+import { Segments } from '../../components/forms/Segments';
+import { FormScroll, Frame } from '../../components/layout/Screen';
+import { useServerAction } from '../../hooks/useServerAction';
 import { createHousehold, joinHousehold } from '../../session/account-actions';
 import { lookForHousehold } from '../../session/session-lifecycle';
 import { useSession } from '../../session/session-store';

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { othersIn } from '../../components/audience-wording';
-import { AutoSaveField } from '../../components/AutoSaveField';
-import { Button } from '../../components/Button';
-import { Card, CardRow } from '../../components/Card';
-import { confirm } from '../../components/dialogs';
-import { GoneScreen } from '../../components/GoneScreen';
-import { FormScroll, StackScreen } from '../../components/Screen';
-import { attempt } from '../../components/toasts';
-import { counted } from '../../components/wording';
+import { Button } from '../../components/basics/Button';
+import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { AutoSaveField } from '../../components/forms/AutoSaveField';
+import { Card, CardRow } from '../../components/layout/Card';
+import { FormScroll, StackScreen } from '../../components/layout/Screen';
+import { useMemberName, useRecord, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
+import { confirm } from '../../stores/dialogs';
+import { attempt } from '../../stores/toasts';
 import { deleteRecords, patchRecords } from '../../sync/edits';
-import { useMemberName, useRecord, useWorkspace } from '../../sync/hooks';
 import type { Shown } from '../../sync/view';
 import type { Workspace } from '../../sync/workspace';
+import { othersIn } from '../../utils/audience-wording';
+import { counted } from '../../utils/wording';
 import { SharingSwitch } from './SharingSwitch';
 
 function contentsOf({ view }: Workspace, list: Shown<'list'>): string {

@@ -2,12 +2,12 @@ import type { ListKind } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
-import { PendingMark } from '../../components/Icon';
-import { StackScreen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
-import { useLists } from '../../components/useLists';
+import { Button } from '../../components/basics/Button';
+import { PendingMark } from '../../components/basics/Icon';
+import { ListCard } from '../../components/layout/Card';
+import { StackScreen } from '../../components/layout/Screen';
+import { SectionHeading } from '../../components/lists/SectionHeading';
+import { useLists } from '../../hooks/useLists';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
 

@@ -1,16 +1,16 @@
 import { listFields, parseOrRefuse } from '@couples/domain';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Field } from '../../components/Field';
-import { FormScroll, StackScreen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { attempt } from '../../components/toasts';
-import { useForm } from '../../components/useForm';
+import { Button } from '../../components/basics/Button';
+import { Field } from '../../components/forms/Field';
+import { Segments } from '../../components/forms/Segments';
+import { Card } from '../../components/layout/Card';
+import { FormScroll, StackScreen } from '../../components/layout/Screen';
+import { useForm } from '../../hooks/useForm';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { chooseList } from '../../services/preferences';
+import { attempt } from '../../stores/toasts';
 import { createRecord } from '../../sync/edits';
-import { useWorkspace } from '../../sync/hooks';
 import { SharingSwitch } from './SharingSwitch';
 
 export function NewListScreen({ route }: ScreenProps<'NewList'>): ReactNode {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/forms/SwitchRow';
 
 export function SharingSwitch({
   isShared,

@@ -1,9 +1,9 @@
-import { confirm, showMenu } from '../../components/dialogs';
-import { showToast } from '../../components/toasts';
-import { counted } from '../../components/wording';
 import { deleteAccount, leaveHousehold, signOut } from '../../session/account-actions';
 import { useSession } from '../../session/session-store';
-import { activeMembers } from '../../sync/hooks';
+import { confirm, showMenu } from '../../stores/dialogs';
+import { showToast } from '../../stores/toasts';
+import { activeMembers } from '../../utils/members';
+import { counted } from '../../utils/wording';
 
 function unsentWarning(): string {
   const { outbox } = useSession.getState().workspace ?? {};

@@ -1,11 +1,11 @@
 import { UNNAMED_PLACE } from '@couples/domain';
 import type { ReactNode } from 'react';
-import { Button, IconButton } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { GoneScreen } from '../../components/GoneScreen';
-import { FormScroll, StackScreen } from '../../components/Screen';
-import { useForm } from '../../components/useForm';
-import { useRecordForm } from '../../components/useRecordForm';
+import { Button, IconButton } from '../../components/basics/Button';
+import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { Field } from '../../components/forms/Field';
+import { FormScroll, StackScreen } from '../../components/layout/Screen';
+import { useForm } from '../../hooks/useForm';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { amountText } from '../../services/region';
 import { readCheckIn } from './check-in-form';

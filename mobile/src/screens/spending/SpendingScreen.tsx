@@ -2,18 +2,18 @@ import { monthSummary, mostVisitedVenues, recentVenues, SPENDING_WINDOWS, type V
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card, ListCard } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { Label } from '../../components/Label';
-import { TabScreen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
-import { Segments } from '../../components/Segments';
-import { useNow } from '../../components/useNow';
-import { counted } from '../../components/wording';
+import { Button } from '../../components/basics/Button';
+import { Label } from '../../components/basics/Label';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Segments } from '../../components/forms/Segments';
+import { Card, ListCard } from '../../components/layout/Card';
+import { TabScreen } from '../../components/layout/Screen';
+import { SectionHeading } from '../../components/lists/SectionHeading';
+import { useNow } from '../../hooks/useNow';
+import { useRecords } from '../../hooks/useWorkspace';
 import { formatTotals } from '../../services/region';
-import { useRecords } from '../../sync/hooks';
 import { layout, VIRTUALISED } from '../../theme/layout';
+import { counted } from '../../utils/wording';
 import { OsmCredit } from './components/OsmCredit';
 import { SpendingMap } from './components/SpendingMap';
 

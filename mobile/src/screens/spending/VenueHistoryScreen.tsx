@@ -2,16 +2,16 @@ import { totalsOf, venueKeyOf } from '@couples/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { ListCard } from '../../components/Card';
-import { PendingMark } from '../../components/Icon';
-import { StackScreen } from '../../components/Screen';
-import { SectionHeading } from '../../components/SectionHeading';
-import { counted } from '../../components/wording';
+import { PendingMark } from '../../components/basics/Icon';
+import { ListCard } from '../../components/layout/Card';
+import { StackScreen } from '../../components/layout/Screen';
+import { SectionHeading } from '../../components/lists/SectionHeading';
+import { useMemberName, useRecords, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatInstant, formatMoney, formatTotals } from '../../services/region';
-import { useMemberName, useRecords, useWorkspace } from '../../sync/hooks';
 import type { Shown } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
+import { counted } from '../../utils/wording';
 import { OsmCredit } from './components/OsmCredit';
 
 function VisitRow({ visit }: { visit: Shown<'checkIn'> }): ReactNode {

@@ -1,5 +1,5 @@
 import { checkInFields, parseAmount, parseOrRefuse, UNNAMED_PLACE, type Fields } from '@couples/domain';
-import type { Form } from '../../components/useForm';
+import type { Form } from '../../hooks/useForm';
 import { REGION } from '../../services/region';
 
 export type CheckInText = Record<'amount' | 'venueName' | 'note', string>;

@@ -1,19 +1,19 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { IconButton } from '../../components/Button';
-import { showMenu } from '../../components/dialogs';
-import { DragList } from '../../components/DragList';
-import { GoneScreen } from '../../components/GoneScreen';
-import { PendingMark } from '../../components/Icon';
-import { StackScreen } from '../../components/Screen';
-import { useReveal } from '../../components/useReveal';
+import { IconButton } from '../../components/basics/Button';
+import { PendingMark } from '../../components/basics/Icon';
+import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { StackScreen } from '../../components/layout/Screen';
+import { useReveal } from '../../hooks/useReveal';
+import { useView, useViewList, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
-import { useView, useViewList, useWorkspace } from '../../sync/hooks';
-import { placeOf } from '../../sync/task-edits';
+import { showMenu } from '../../stores/dialogs';
 import type { View } from '../../sync/view';
 import { AddSubtask } from './components/AddSubtask';
+import { DragList } from './components/DragList';
 import { SubtaskEditorRow } from './components/SubtaskEditorRow';
 import { TaskFacts } from './components/TaskFacts';
 import { move, remove } from './task-actions';
+import { placeOf } from './task-edits';
 import { levelChoices } from './task-menus';
 
 const renderSubtask = ({ item }: { item: string }): ReactElement => <SubtaskEditorRow id={item} />;

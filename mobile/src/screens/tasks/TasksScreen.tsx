@@ -1,19 +1,19 @@
 import { useCallback, type ReactNode } from 'react';
-import { DragList } from '../../components/DragList';
-import { EmptyState } from '../../components/EmptyState';
-import { InviteCard } from '../../components/InviteCard';
-import { ListsButton, NoLists } from '../../components/ListChooser';
-import { ListQuickAdd } from '../../components/ListQuickAdd';
-import { TabScreen } from '../../components/Screen';
-import { useLists } from '../../components/useLists';
-import { useReveal } from '../../components/useReveal';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { TabScreen } from '../../components/layout/Screen';
+import { ListsButton, NoLists } from '../../components/lists/ListChooser';
+import { ListQuickAdd } from '../../components/lists/ListQuickAdd';
+import { useLists } from '../../hooks/useLists';
+import { useReveal } from '../../hooks/useReveal';
+import { useHousehold, useViewList, useWorkspace } from '../../hooks/useWorkspace';
 import { usePreferences } from '../../services/preferences';
-import { useHousehold, useViewList, useWorkspace } from '../../sync/hooks';
-import { addTasks } from '../../sync/task-edits';
 import type { View } from '../../sync/view';
+import { InviteCard } from '../household/components/InviteCard';
+import { DragList } from './components/DragList';
 import { TaskListRow } from './components/TaskListRow';
 import { useLingering } from './hooks/useLingering';
 import { move } from './task-actions';
+import { addTasks } from './task-edits';
 import { buildTaskRows, landingOf } from './task-rows';
 
 export function TasksScreen(): ReactNode {

@@ -1,13 +1,13 @@
-import { othersIn } from '../../components/audience-wording';
-import { confirm } from '../../components/dialogs';
-import { describeProgress } from '../../components/ProgressBar';
-import { attempt, showToast } from '../../components/toasts';
-import { announce } from '../../components/web-quirks';
-import { counted } from '../../components/wording';
+import { announce } from '../../services/web-quirks';
+import { confirm } from '../../stores/dialogs';
+import { attempt, showToast } from '../../stores/toasts';
 import { deleteRecords } from '../../sync/edits';
-import { moveTask, parentCompletedBy, toggleTask, type Place } from '../../sync/task-edits';
 import type { Shown } from '../../sync/view';
 import type { Applied, Workspace } from '../../sync/workspace';
+import { othersIn } from '../../utils/audience-wording';
+import { counted } from '../../utils/wording';
+import { describeProgress } from './components/ProgressBar';
+import { moveTask, parentCompletedBy, toggleTask, type Place } from './task-edits';
 
 type Task = Shown<'task'>;
 

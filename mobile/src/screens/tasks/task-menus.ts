@@ -1,11 +1,11 @@
-import { showMenu, type Choice } from '../../components/dialogs';
-import { attempt } from '../../components/toasts';
+import { showMenu, type Choice } from '../../stores/dialogs';
+import { attempt } from '../../stores/toasts';
 import { patchRecords } from '../../sync/edits';
-import { activeMembers } from '../../sync/hooks';
-import { placeOf, under } from '../../sync/task-edits';
 import type { Shown } from '../../sync/view';
 import type { Workspace } from '../../sync/workspace';
+import { activeMembers } from '../../utils/members';
 import { move, remove } from './task-actions';
+import { placeOf, under } from './task-edits';
 
 type Task = Shown<'task'>;
 

@@ -1,5 +1,5 @@
-import { placeOf, under, type Place } from '../../sync/task-edits';
 import type { Shown, View } from '../../sync/view';
+import { placeOf, under, type Place } from './task-edits';
 
 // The Tasks tab is one flat list of keys: a task's or a list's id, `DONE_ROW`, or `ADD_ROW` and a parent's id.
 export const DONE_ROW = 'done';

@@ -1,15 +1,15 @@
 import { WISH_STEPS, wishEditRefusal, wishStepRefusal, type WishStep } from '@couples/domain';
 import { useState, type ReactNode } from 'react';
-import { Button, IconButton } from '../../components/Button';
-import { Card, CardRow } from '../../components/Card';
-import { GoneScreen } from '../../components/GoneScreen';
-import { PendingMark } from '../../components/Icon';
-import { Label } from '../../components/Label';
-import { FormScroll, StackScreen } from '../../components/Screen';
-import { attempt, attemptWithUndo } from '../../components/toasts';
+import { Button, IconButton } from '../../components/basics/Button';
+import { PendingMark } from '../../components/basics/Icon';
+import { Label } from '../../components/basics/Label';
+import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { Card, CardRow } from '../../components/layout/Card';
+import { FormScroll, StackScreen } from '../../components/layout/Screen';
+import { useMemberName, useRecord, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
+import { attempt, attemptWithUndo } from '../../stores/toasts';
 import { deleteRecords, stepWish } from '../../sync/edits';
-import { useMemberName, useRecord, useWorkspace } from '../../sync/hooks';
 import { statusOf } from './wish-wording';
 
 const DOUBLE_TAP_MS = 500;

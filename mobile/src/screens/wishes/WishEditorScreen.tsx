@@ -1,11 +1,11 @@
 import { LIMITS, parseOrRefuse, toPlainDigits, wishFields } from '@couples/domain';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { Label } from '../../components/Label';
-import { FormScroll, StackScreen } from '../../components/Screen';
-import { useForm } from '../../components/useForm';
-import { useRecordForm } from '../../components/useRecordForm';
+import { Button } from '../../components/basics/Button';
+import { Label } from '../../components/basics/Label';
+import { Field } from '../../components/forms/Field';
+import { FormScroll, StackScreen } from '../../components/layout/Screen';
+import { useForm } from '../../hooks/useForm';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function WishEditorScreen({ route }: ScreenProps<'WishEditor'>): ReactNode {

@@ -2,18 +2,19 @@ import { balanceOf } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card, ListCard } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { PendingMark } from '../../components/Icon';
-import { Label } from '../../components/Label';
-import { TabScreen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { counted } from '../../components/wording';
-import { activeMembers, useMemberName, useRecords, useViewList, useWorkspace } from '../../sync/hooks';
+import { Button } from '../../components/basics/Button';
+import { PendingMark } from '../../components/basics/Icon';
+import { Label } from '../../components/basics/Label';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Segments } from '../../components/forms/Segments';
+import { Card, ListCard } from '../../components/layout/Card';
+import { TabScreen } from '../../components/layout/Screen';
+import { useMemberName, useRecords, useViewList, useWorkspace } from '../../hooks/useWorkspace';
 import type { Shown } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { SPACE } from '../../theme/tokens';
+import { activeMembers } from '../../utils/members';
+import { counted } from '../../utils/wording';
 import { statusOf } from './wish-wording';
 
 const EMPTY = {

@@ -1,6 +1,6 @@
 import { dueOn, WISH_STEPS, type WritableEntity } from '@couples/domain';
+import { addTasks, moveTask, placeOf, toggleTask, uncheckAll, under } from '../../../src/screens/tasks/task-edits';
 import { createRecord, deleteRecords, patchRecords, stepWish } from '../../../src/sync/edits';
-import { addTasks, moveTask, placeOf, toggleTask, uncheckAll, under } from '../../../src/sync/task-edits';
 import type { Applied, Workspace } from '../../../src/sync/workspace';
 import { contentsOf } from '../support/contents';
 import type { World } from './world';

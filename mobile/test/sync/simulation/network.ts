@@ -2,7 +2,7 @@ import axios, { type AxiosAdapter, type AxiosResponse, type InternalAxiosRequest
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 import type { Client } from '../../../../backend/test/support/client.ts';
-import type { Socket, SocketEvents } from '../../../src/sync/ports';
+import type { Socket, SocketEvents } from '../../../src/services/socket';
 import type { World } from './world';
 
 export interface Taps {

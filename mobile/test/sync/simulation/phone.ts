@@ -1,7 +1,7 @@
 import type { Client } from '../../../../backend/test/support/client.ts';
 import { createApiClient } from '../../../src/services/api-client';
+import type { Socket } from '../../../src/services/socket';
 import type { QueuedWrite } from '../../../src/sync/outbox';
-import type { Socket } from '../../../src/sync/ports';
 import { Workspace } from '../../../src/sync/workspace';
 import { MemoryStorage } from '../support/memory-storage';
 import type { Network } from './network';

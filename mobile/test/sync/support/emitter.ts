@@ -1,7 +1,8 @@
 import type { Change, ChangesPage, ServerMessage } from '@couples/domain';
 import { randomUUID } from 'node:crypto';
 import type { Reply } from '../../../src/services/api-client';
-import type { KeyValueStorage, SocketEvents } from '../../../src/sync/ports';
+import type { SocketEvents } from '../../../src/services/socket';
+import type { KeyValueStorage } from '../../../src/sync/ports';
 import { Workspace } from '../../../src/sync/workspace';
 import { offlinePorts } from './offline-ports';
 

@@ -1,7 +1,7 @@
 import { afterAll, onTestFinished } from 'vitest';
 import type { Client } from '../../../../backend/test/support/client.ts';
 import { startTestServer } from '../../../../backend/test/support/server.ts';
-import { addTasks, toggleTask } from '../../../src/sync/task-edits';
+import { addTasks, toggleTask } from '../../../src/screens/tasks/task-edits';
 import { describeWrite } from '../../../src/sync/write-wording';
 import { setStage } from '../simulation/stage';
 import { tasksOf } from './contents';

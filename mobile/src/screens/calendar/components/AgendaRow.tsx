@@ -1,10 +1,10 @@
 import type { AgendaEntry } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ListCard } from '../../../components/Card';
-import { PendingMark } from '../../../components/Icon';
+import { PendingMark } from '../../../components/basics/Icon';
+import { ListCard } from '../../../components/layout/Card';
+import { useRecord } from '../../../hooks/useWorkspace';
 import { formatTime } from '../../../services/region';
-import { useRecord } from '../../../sync/hooks';
 import type { Shown } from '../../../sync/view';
 
 export type Entry = AgendaEntry<Shown<'event'>, Shown<'task'>>;

@@ -2,16 +2,16 @@ import { localDateOf, localMoment } from '@couples/domain';
 import { addMonths } from 'date-fns/addMonths';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Label } from '../../../components/Label';
-import { Touchable } from '../../../components/Touchable';
-import { useToday } from '../../../components/useNow';
-import { counted } from '../../../components/wording';
+import { Button, IconButton } from '../../../components/basics/Button';
+import { Label } from '../../../components/basics/Label';
+import { Touchable } from '../../../components/basics/Touchable';
+import { Card } from '../../../components/layout/Card';
+import { useToday } from '../../../hooks/useNow';
 import { formatDate } from '../../../services/region';
 import { layout } from '../../../theme/layout';
 import { themedStyles } from '../../../theme/theme';
 import { RADIUS, SPACE } from '../../../theme/tokens';
+import { counted } from '../../../utils/wording';
 
 interface Props {
   weeks: string[][];

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { Card, CardRow } from '../../../components/Card';
-import { SwitchRow } from '../../../components/SwitchRow';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { Card, CardRow } from '../../../components/layout/Card';
 import { usePermission } from '../../../notifications/useNotifications';
 import { setMuted, usePreferences, type NotificationTopic } from '../../../services/preferences';
 

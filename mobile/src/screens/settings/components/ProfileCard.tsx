@@ -1,15 +1,15 @@
 import { displayNameSchema, parseOrRefuse } from '@couples/domain';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Field } from '../../../components/Field';
-import { Label } from '../../../components/Label';
-import { showToast } from '../../../components/toasts';
-import { useServerAction } from '../../../components/useServerAction';
+import { Button } from '../../../components/basics/Button';
+import { Label } from '../../../components/basics/Label';
+import { Field } from '../../../components/forms/Field';
+import { Card } from '../../../components/layout/Card';
+import { useServerAction } from '../../../hooks/useServerAction';
+import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
 import { keepDraft, usePreferences } from '../../../services/preferences';
 import { renameUser } from '../../../session/account-actions';
 import { useSession } from '../../../session/session-store';
-import { useRecord, useWorkspace } from '../../../sync/hooks';
+import { showToast } from '../../../stores/toasts';
 
 const DRAFT_KEY = 'displayName';
 

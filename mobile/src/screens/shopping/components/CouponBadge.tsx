@@ -1,9 +1,9 @@
 import { couponStatus, type CouponStatus } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Label } from '../../../components/Label';
-import { useToday } from '../../../components/useNow';
+import { Icon } from '../../../components/basics/Icon';
+import { Label } from '../../../components/basics/Label';
+import { useToday } from '../../../hooks/useNow';
 import { formatMoney, REGION } from '../../../services/region';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';

@@ -1,10 +1,10 @@
 import { metresBetween, type Place } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, CardRow } from '../../../components/Card';
-import { TickMark } from '../../../components/Checkbox';
-import { Label } from '../../../components/Label';
-import { Touchable } from '../../../components/Touchable';
+import { Label } from '../../../components/basics/Label';
+import { Touchable } from '../../../components/basics/Touchable';
+import { TickMark } from '../../../components/forms/Checkbox';
+import { Card, CardRow } from '../../../components/layout/Card';
 import type { Surroundings } from '../hooks/useSurroundings';
 import { OsmCredit } from './OsmCredit';
 

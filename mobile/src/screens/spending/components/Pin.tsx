@@ -1,7 +1,7 @@
 import type { VenueSpend } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Label } from '../../../components/Label';
+import { Label } from '../../../components/basics/Label';
 import { formatTotals } from '../../../services/region';
 import { themedStyles } from '../../../theme/theme';
 import { RADIUS, SIZE, SPACE } from '../../../theme/tokens';

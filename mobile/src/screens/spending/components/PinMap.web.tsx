@@ -3,7 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { Protocol } from 'pmtiles';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
-import { Touchable } from '../../../components/Touchable';
+import { Touchable } from '../../../components/basics/Touchable';
 import { useColors } from '../../../theme/theme';
 import { boundsOf, FIT_PADDING, mapStyle, MAX_ZOOM, type PinMapProps, type PinnedVenue } from './map-view';
 import { Pin } from './Pin';

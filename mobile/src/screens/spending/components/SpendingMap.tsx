@@ -3,8 +3,8 @@ import { useAssets } from 'expo-asset';
 import { Component, lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import tiles from '../../../../assets/world.pmtiles';
-import { Card } from '../../../components/Card';
-import { Label } from '../../../components/Label';
+import { Label } from '../../../components/basics/Label';
+import { Card } from '../../../components/layout/Card';
 import { SIZE, SPACE } from '../../../theme/tokens';
 import type { PinnedVenue } from './map-view';
 

@@ -1,8 +1,8 @@
 import { placesNear, type Place, type Venue } from '@couples/domain';
 import { useEffect, useMemo, useState } from 'react';
+import { useRecords } from '../../../hooks/useWorkspace';
 import { locate, type Whereabouts } from '../../../services/location';
 import { askServer } from '../../../session/session-store';
-import { useRecords } from '../../../sync/hooks';
 
 const VENUES_TIMEOUT_MS = 4000;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { QuickAdd } from '../../../components/QuickAdd';
-import { useWorkspace } from '../../../sync/hooks';
-import { addTasks, under } from '../../../sync/task-edits';
+import { QuickAdd } from '../../../components/forms/QuickAdd';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import { addTasks, under } from '../task-edits';
 
 export function AddSubtask({
   parentId,

@@ -1,11 +1,11 @@
 import { initialsOf } from '@couples/domain';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AutoSaveField } from '../../../components/AutoSaveField';
-import { Avatar } from '../../../components/Avatar';
-import { Icon, PendingMark } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
-import { useRecord, useWorkspace } from '../../../sync/hooks';
+import { Avatar } from '../../../components/basics/Avatar';
+import { Icon, PendingMark } from '../../../components/basics/Icon';
+import { Touchable } from '../../../components/basics/Touchable';
+import { AutoSaveField } from '../../../components/forms/AutoSaveField';
+import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
 import { layout } from '../../../theme/layout';
 import { SIZE, SPACE } from '../../../theme/tokens';
 import { showAssigneeMenu } from '../task-menus';

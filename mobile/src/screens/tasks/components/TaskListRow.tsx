@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { Icon, PendingMark } from '../../../components/Icon';
-import { describeProgress, ProgressBar } from '../../../components/ProgressBar';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Touchable } from '../../../components/Touchable';
+import { Avatar } from '../../../components/basics/Avatar';
+import { Icon, PendingMark } from '../../../components/basics/Icon';
+import { Touchable } from '../../../components/basics/Touchable';
+import { SectionHeading } from '../../../components/lists/SectionHeading';
+import { useRecord, useView } from '../../../hooks/useWorkspace';
 import { toggleExpanded, usePreferences } from '../../../services/preferences';
-import { useRecord, useView } from '../../../sync/hooks';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
 import { SIZE, SPACE } from '../../../theme/tokens';
 import { ADD_ROW, countTasks, DONE_ROW } from '../task-rows';
 import { AddSubtask } from './AddSubtask';
+import { describeProgress, ProgressBar } from './ProgressBar';
 import { TaskShell, TaskText } from './TaskShell';
 
 const styles = StyleSheet.create({

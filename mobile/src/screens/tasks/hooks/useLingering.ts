@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
-import { useWorkspace } from '../../../sync/hooks';
+import { useWorkspace } from '../../../hooks/useWorkspace';
 
 const LINGER_MS = 1800;
 

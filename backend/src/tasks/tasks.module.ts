@@ -1,5 +1,0 @@
-import { Module } from '@nestjs/common';
-import { collectionController } from '../sync/write/collection.controller.ts';
-
-@Module({ controllers: [collectionController('task')] })
-export class TasksModule {}

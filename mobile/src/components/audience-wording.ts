@@ -1,9 +1,0 @@
-import { activeMembers } from '../sync/hooks';
-import type { Workspace } from '../sync/workspace';
-import { listed } from './wording';
-
-/** Who gains or loses sight of something that is shared or made private. */
-export function othersIn({ view, identity }: Workspace): string {
-  const others = activeMembers(view).filter(({ id }) => id !== identity.userId);
-  return listed(others.map(({ displayName }) => displayName)) || 'Anyone who joins';
-}

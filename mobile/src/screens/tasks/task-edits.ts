@@ -1,0 +1,76 @@
+import {
+  isEntity,
+  LIMITS,
+  orderAtEnd,
+  parseOrRefuse,
+  positionsForMove,
+  Refusal,
+  taskFields,
+  toggleOf,
+  TOO_MANY_SUBTASKS,
+} from '@couples/domain';
+import { createRecord, patchRecords, together } from '../../sync/edits';
+import type { Shown } from '../../sync/view';
+import type { Applied, Workspace } from '../../sync/workspace';
+
+type Task = Shown<'task'>;
+
+/** Where a task lives: straight in a list, or under a parent. */
+export interface Place {
+  listId: string;
+  parentTaskId: string | null;
+}
+
+export function placeOf({ listId, parentTaskId }: Task): Place {
+  return { listId, parentTaskId };
+}
+
+export function under(parent: Task): Place {
+  return { listId: parent.listId, parentTaskId: parent.id };
+}
+
+function tasksAt({ view }: Workspace, place: Place): readonly Task[] {
+  return view.within('task', place.parentTaskId ?? place.listId);
+}
+
+/** Adds all of the titles, in order, or refuses before adding any. */
+export function addTasks(workspace: Workspace, place: Place, titles: readonly string[]): string[] {
+  for (const title of titles) parseOrRefuse(taskFields.shape.title, title);
+  if (place.parentTaskId && tasksAt(workspace, place).length + titles.length > LIMITS.subtasksPerTask) {
+    throw new Refusal(409, TOO_MANY_SUBTASKS);
+  }
+  return titles.map((title) =>
+    createRecord(workspace, 'task', { ...place, order: orderAtEnd(tasksAt(workspace, place)), title }),
+  );
+}
+
+export function toggleTask(workspace: Workspace, task: Task): Applied {
+  const { ids, status } = toggleOf(task, workspace.view.within('task', task.id));
+  return patchRecords(workspace, 'task', ids, { status });
+}
+
+export function uncheckAll(workspace: Workspace, parent: Task): Applied {
+  const ids = workspace.view.within('task', parent.id).flatMap(({ id, status }) => (status === 'done' ? [id] : []));
+  return patchRecords(workspace, 'task', ids, { status: 'open' });
+}
+
+/** Puts a task right after `afterId`, first if that is null, or last if it is left out. */
+export function moveTask(workspace: Workspace, id: string, place: Place, afterId?: string | null): Applied {
+  const siblings = tasksAt(workspace, place);
+  const positions =
+    afterId === undefined ? [{ id, order: orderAtEnd(siblings) }] : positionsForMove(siblings, id, afterId);
+  // The moved task goes first, so that a refusal leaves its neighbours alone.
+  const parts = [...positions.filter((each) => each.id === id), ...positions.filter((each) => each.id !== id)].map(
+    (position) => patchRecords(workspace, 'task', [position.id], { ...place, order: position.order }),
+  );
+  return together(parts);
+}
+
+/** The parent that a write completed through its subtasks, if any. */
+export function parentCompletedBy({ view }: Workspace, { edits }: Applied): Task | undefined {
+  return edits
+    .map(({ before }) =>
+      isEntity(before, 'task') && before.fields.status === 'open' ? view.get('task', before.id) : undefined,
+    )
+    .find((task) => task?.status === 'done' && task.total > 0);
+}
