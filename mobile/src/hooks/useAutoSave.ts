@@ -56,7 +56,7 @@ export function useAutoSave({ record: { entity, id }, name, value, read }: AutoS
     if (!current || current.isSaved) return undefined;
     const problem = problemOf(() => {
       const gesture: Gesture = { op: 'patch', entity, id, fields: { [name]: read(current.text) } as Patch };
-      workspace.submitOrKeep(gesture, current.beganInPrivate);
+      workspace.submitOrKeep(gesture, { wasPrivate: current.beganInPrivate });
       current.isSaved = true;
     });
     keepDraft(draftKey, problem && current.text.trim() ? current.text : undefined);

@@ -1,11 +1,17 @@
 import { LIMITS, type Edits, type Patch, type WishStep, type WritableEntity } from '@couples/domain';
+import type { Glance } from './glance';
 import { patchOn } from './reversal';
 import type { Applied, Workspace } from './workspace';
 
 /** Returns the new record's id. */
-export function createRecord<E extends WritableEntity>(workspace: Workspace, entity: E, fields: Edits<E>): string {
+export function createRecord<E extends WritableEntity>(
+  workspace: Workspace,
+  entity: E,
+  fields: Edits<E>,
+  glance?: Glance,
+): string {
   const id = workspace.newId();
-  workspace.submit({ op: 'create', entity, id, fields });
+  workspace.submit({ op: 'create', entity, id, fields }, { glance });
   return id;
 }
 

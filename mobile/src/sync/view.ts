@@ -5,7 +5,6 @@ import {
   progressOf,
   statusFromSubtasks,
   type EntityName,
-  type ListKind,
   type Progress,
   type Stored,
   type WithId,
@@ -18,7 +17,7 @@ export type Shown<E extends EntityName> = WithId<E> & { entity: E; pending: bool
     ? Progress
     : unknown);
 
-type AnyShown = { [E in EntityName]: Shown<E> }[EntityName];
+export type AnyShown = { [E in EntityName]: Shown<E> }[EntityName];
 
 /** A group of every task and subtask that belongs on the calendar. */
 export const CALENDAR_TASKS = 'calendarTasks';
@@ -36,7 +35,7 @@ function groupsOf(record: AnyShown | undefined): string[] {
 
 /** What the screens read. Its work follows the number of changed records, not the size of the household. */
 export class View {
-  private parentListener: ((id: string) => void) | undefined;
+  private readonly listeners = new Set<(before: AnyShown, after: AnyShown) => void>();
   private readonly shown = new Map<string, AnyShown>();
   private readonly groups = new Map<string, SortedGroup<AnyShown>>();
 
@@ -58,18 +57,14 @@ export class View {
     return (this.groups.get(containerId)?.items() ?? NOTHING) as unknown as readonly Shown<E>[];
   }
 
-  lists(kind: ListKind): Shown<'list'>[] {
-    return this.within('list').filter((list) => list.kind === kind);
-  }
-
   isPrivate(id: string): boolean {
     return isPrivate(this.overlay.records, id);
   }
 
-  /** Tells of a parent as it completes, before the screens read it. Returns a function that stops. */
-  onParentCompleted(listener: (id: string) => void): () => void {
-    this.parentListener = listener;
-    return () => (this.parentListener = undefined);
+  /** Tells of a record as it changes, before the screens read it. Returns a function that stops. */
+  onChange(listener: (before: AnyShown, after: AnyShown) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
   }
 
   refresh(overlay: Overlay, ids: Iterable<string>): void {
@@ -93,9 +88,7 @@ export class View {
     const fresh = record?.state === 'live' ? this.present(record) : undefined;
     if (old && fresh && changedFields(old, fresh).length === 0) return old;
 
-    if (old?.entity === 'task' && fresh?.entity === 'task' && old.status === 'open' && fresh.status === 'done') {
-      if (fresh.total > 0) this.parentListener?.(id);
-    }
+    if (old && fresh) for (const listener of this.listeners) listener(old, fresh);
     if (fresh) this.shown.set(id, fresh);
     else this.shown.delete(id);
     for (const name of groupsOf(old)) this.groups.get(name)?.set(id, undefined);

@@ -12,6 +12,7 @@ import {
 } from '@couples/domain';
 import { createStore } from 'zustand/vanilla';
 import { Cache } from './cache';
+import type { Glance } from './glance';
 import { Outbox, type QueuedWrite } from './outbox';
 import { Overlay } from './overlay';
 import { Pacer } from './pacer';
@@ -139,8 +140,13 @@ export class Workspace {
     return this.ports.newId();
   }
 
-  /** Shows a write at once and queues it, or throws a Refusal. `typedInPrivate` is for a draft begun in private. */
-  submit(unchecked: Gesture, options: { restores?: Stored[]; typedInPrivate?: boolean } = {}): Applied {
+  /** For an edit that begins now and is submitted later: of this record, or of something to go inside it. */
+  glance(id: string): Glance {
+    return { wasPrivate: this.view.isPrivate(id) };
+  }
+
+  /** Shows a write at once and queues it, or throws a Refusal. */
+  submit(unchecked: Gesture, options: { restores?: Stored[]; glance?: Glance } = {}): Applied {
     const gesture = checked(unchecked);
     const editedAt = Math.max(this.now(), this.replica.newestSeen + 1, this.outbox.latestEditedAt + 1);
     const ids = idsNamedBy(gesture);
@@ -153,7 +159,7 @@ export class Workspace {
     };
 
     const { edits, isPrivate } = this.overlay.applyNew(entry);
-    if (isPrivate || options.typedInPrivate) entry.write.private = true;
+    if (isPrivate || options.glance?.wasPrivate) entry.write.private = true;
     this.outbox.add(entry);
     this.sender.nudge();
     this.show([...ids, ...edits.map(({ after }) => after.id)]);
@@ -166,9 +172,9 @@ export class Workspace {
   }
 
   /** For text whose field may be gone by now: a refusal is kept with the text, like one from the server. */
-  submitOrKeep(gesture: Gesture, typedInPrivate = false): void {
+  submitOrKeep(gesture: Gesture, glance?: Glance): void {
     try {
-      this.submit(gesture, { typedInPrivate });
+      this.submit(gesture, { glance });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       this.takeRefusal({ key: this.newId(), write: { ...gesture, editedAt: this.now() } }, error.status, error.message);

@@ -22,7 +22,3 @@ export function Icon({ name, tone = 'muted', size = SIZE.icon, label }: Props): 
     </View>
   );
 }
-
-export function PendingMark({ of }: { of: { pending: boolean } }): ReactNode {
-  return of.pending && <Icon name="clock" size={SIZE.smallIcon} label="Waiting to sync" />;
-}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../basics/Button';
-import { FormScroll, StackScreen } from '../layout/Screen';
+import { FormScroll } from '../layout/FormScroll';
+import { StackScreen } from '../layout/Screen';
 import { EmptyState } from './EmptyState';
 
 interface Props {

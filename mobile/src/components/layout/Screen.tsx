@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHousehold } from '../../hooks/useWorkspace';
 import { layout } from '../../theme/layout';
@@ -40,7 +40,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  form: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg },
 }));
 
 /** Screens under the top one stay mounted, and must not repeat what it shows. */
@@ -107,12 +106,4 @@ export function StackScreen(props: Omit<FrameProps, 'leading'>): ReactNode {
   const navigation = useNavigation();
   const back = <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />;
   return <Frame banner={SYNC_BANNER} {...props} leading={back} />;
-}
-
-export function FormScroll({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().form}>
-      {children}
-    </ScrollView>
-  );
 }

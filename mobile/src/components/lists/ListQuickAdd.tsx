@@ -1,26 +1,33 @@
+import type { ListKind } from '@couples/domain';
 import type { ReactNode } from 'react';
+import { useLists } from '../../hooks/useLists';
 import type { Reveal } from '../../hooks/useReveal';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { showToast } from '../../stores/toasts';
-import type { Shown } from '../../sync/view';
+import type { Glance } from '../../sync/glance';
+import type { Workspace } from '../../sync/workspace';
 import { QuickAdd } from '../forms/QuickAdd';
 import { ListChooser } from './ListChooser';
 
 interface Props {
-  list: Shown<'list'>;
+  kind: ListKind;
   label: string;
   /** Adds all of the lines and returns their ids, or throws a Refusal. */
-  add: (listId: string, lines: string[]) => string[];
+  add: (workspace: Workspace, listId: string, lines: string[], glance?: Glance) => string[];
   reveal: Reveal<string>['reveal'];
 }
 
 /** A tab's footer: which list to add to, and the field that adds to it. */
-export function ListQuickAdd({ list, label, add, reveal }: Props): ReactNode {
+export function ListQuickAdd({ kind, label, add, reveal }: Props): ReactNode {
+  const workspace = useWorkspace();
+  const { chosen: list } = useLists(kind);
+  if (!list) return <ListChooser kind={kind} />;
   const onAdd = (lines: string[]): void =>
-    reveal(add(list.id, lines).at(-1), () => showToast(`Added to “${list.name}”`));
+    reveal(add(workspace, list.id, lines).at(-1), () => showToast(`Added to “${list.name}”`));
   return (
     <>
-      <ListChooser kind={list.kind} />
-      <QuickAdd label={label} draftKey={list.kind} onAdd={onAdd} />
+      <ListChooser kind={kind} />
+      <QuickAdd label={label} draftKey={kind} onAdd={onAdd} />
     </>
   );
 }

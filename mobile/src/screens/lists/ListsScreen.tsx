@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/basics/Button';
-import { PendingMark } from '../../components/basics/Icon';
+import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { ListCard } from '../../components/layout/Card';
 import { StackScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
@@ -25,7 +25,7 @@ function ListsOfKind({ kind, title }: { kind: ListKind; title: string }): ReactN
           detail={list.shared ? 'Shared' : 'Private'}
           onPress={() => navigation.navigate('ListDetail', { id: list.id })}
         >
-          <PendingMark of={list} />
+          <SyncMarks of={list} />
         </ListCard>
       ))}
     </>

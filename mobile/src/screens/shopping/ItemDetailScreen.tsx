@@ -1,12 +1,13 @@
 import { parseAmount } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/basics/Button';
-import { PendingMark } from '../../components/basics/Icon';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { AutoSaveField } from '../../components/forms/AutoSaveField';
 import { MomentRow } from '../../components/forms/MomentRow';
 import { Card } from '../../components/layout/Card';
-import { FormScroll, StackScreen } from '../../components/layout/Screen';
+import { FormScroll } from '../../components/layout/FormScroll';
+import { StackScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useToday } from '../../hooks/useNow';
 import { useRecord, useWorkspace } from '../../hooks/useWorkspace';
@@ -35,7 +36,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
   };
 
   return (
-    <StackScreen title="Item" actions={<PendingMark of={item} />}>
+    <StackScreen title="Item" actions={<SyncMarks of={item} />}>
       <FormScroll>
         <AutoSaveField record={item} name="name" label="Name" value={item.name} isWrappingLine />
         <AutoSaveField record={item} name="quantity" label="Quantity" value={item.quantity} />

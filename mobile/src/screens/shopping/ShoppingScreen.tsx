@@ -1,4 +1,3 @@
-import { parseOrRefuse, shoppingItemFields } from '@couples/domain';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/basics/Button';
@@ -11,11 +10,11 @@ import { useLists } from '../../hooks/useLists';
 import { useReveal } from '../../hooks/useReveal';
 import { useView, useViewList, useWorkspace } from '../../hooks/useWorkspace';
 import { attemptWithUndo } from '../../stores/toasts';
-import { createRecord, deleteRecords } from '../../sync/edits';
 import type { View } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { counted } from '../../utils/wording';
 import { ItemRow } from './components/ItemRow';
+import { addItems, clearBought } from './item-edits';
 
 const HEADINGS = { toBuy: 'To buy', inCart: 'In cart' };
 const keyOf = (row: string): string => row;
@@ -38,10 +37,7 @@ function Heading({ listId, bought }: { listId: string; bought: boolean }): React
   const count = useView((view) =>
     view.within('shoppingItem', listId).reduce((sum, item) => sum + Number(item.bought === bought), 0),
   );
-  const clear = (): void =>
-    attemptWithUndo(`Cleared ${counted(count, 'item')}`, () =>
-      deleteRecords(workspace, 'shoppingItem', idsIn(workspace.view, listId, true)),
-    );
+  const clear = (): void => attemptWithUndo(`Cleared ${counted(count, 'item')}`, () => clearBought(workspace, listId));
   if (!bought) return <SectionHeading title={HEADINGS.toBuy} count={count} />;
   return (
     <SectionHeading title={HEADINGS.inCart} count={count} tone="done">
@@ -51,7 +47,6 @@ function Heading({ listId, bought }: { listId: string; bought: boolean }): React
 }
 
 export function ShoppingScreen(): ReactNode {
-  const workspace = useWorkspace();
   const { chosen } = useLists('shopping');
   const listId = chosen?.id ?? '';
   const rows = useViewList(useCallback((view: View) => buildRows(view, listId), [listId]));
@@ -67,15 +62,10 @@ export function ShoppingScreen(): ReactNode {
     [listId],
   );
 
-  function add(toListId: string, lines: string[]): string[] {
-    const names = lines.map((line) => parseOrRefuse(shoppingItemFields.shape.name, line));
-    return names.map((name) => createRecord(workspace, 'shoppingItem', { listId: toListId, name }));
-  }
-
   return (
     <TabScreen
       actions={<ListsButton kind="shopping" />}
-      footer={chosen && <ListQuickAdd list={chosen} label="Add an item" add={add} reveal={reveal} />}
+      footer={<ListQuickAdd kind="shopping" label="Add an item" add={addItems} reveal={reveal} />}
     >
       <FlatList
         {...VIRTUALISED}

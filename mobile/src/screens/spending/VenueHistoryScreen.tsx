@@ -2,7 +2,7 @@ import { totalsOf, venueKeyOf } from '@couples/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { PendingMark } from '../../components/basics/Icon';
+import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { ListCard } from '../../components/layout/Card';
 import { StackScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
@@ -24,7 +24,7 @@ function VisitRow({ visit }: { visit: Shown<'checkIn'> }): ReactNode {
       value={formatMoney(visit)}
       onPress={isOwn ? () => navigation.navigate('CheckInEditor', { id: visit.id }) : undefined}
     >
-      <PendingMark of={visit} />
+      <SyncMarks of={visit} />
     </ListCard>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { IconButton } from '../../components/basics/Button';
-import { PendingMark } from '../../components/basics/Icon';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { StackScreen } from '../../components/layout/Screen';
 import { useReveal } from '../../hooks/useReveal';
 import { useView, useViewList, useWorkspace } from '../../hooks/useWorkspace';
@@ -19,7 +19,7 @@ import { levelChoices } from './task-menus';
 const renderSubtask = ({ item }: { item: string }): ReactElement => <SubtaskEditorRow id={item} />;
 
 function TaskPending({ id }: { id: string }): ReactNode {
-  return <PendingMark of={{ pending: useView((view) => view.get('task', id)?.pending ?? false) }} />;
+  return <SyncMarks of={{ pending: useView((view) => view.get('task', id)?.pending ?? false) }} />;
 }
 
 /** It follows only the task's level and the order of its subtasks, so that a tick does not render the list. */

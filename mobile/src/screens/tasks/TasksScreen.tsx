@@ -13,7 +13,7 @@ import { DragList } from './components/DragList';
 import { TaskListRow } from './components/TaskListRow';
 import { useLingering } from './hooks/useLingering';
 import { move } from './task-actions';
-import { addTasks } from './task-edits';
+import { addToList } from './task-edits';
 import { buildTaskRows, landingOf } from './task-rows';
 
 export function TasksScreen(): ReactNode {
@@ -38,14 +38,10 @@ export function TasksScreen(): ReactNode {
     if (task && landing) move(workspace, task, landing.place, landing.afterId);
   }
 
-  function add(listId: string, titles: string[]): string[] {
-    return addTasks(workspace, { listId, parentTaskId: null }, titles);
-  }
-
   return (
     <TabScreen
       actions={<ListsButton kind="task" />}
-      footer={chosen && <ListQuickAdd list={chosen} label="Add a task" add={add} reveal={reveal} />}
+      footer={<ListQuickAdd kind="task" label="Add a task" add={addToList} reveal={reveal} />}
     >
       <DragList
         rows={rows}

@@ -10,6 +10,7 @@ import {
   TOO_MANY_SUBTASKS,
 } from '@couples/domain';
 import { createRecord, patchRecords, together } from '../../sync/edits';
+import type { Glance } from '../../sync/glance';
 import type { Shown } from '../../sync/view';
 import type { Applied, Workspace } from '../../sync/workspace';
 
@@ -34,14 +35,18 @@ function tasksAt({ view }: Workspace, place: Place): readonly Task[] {
 }
 
 /** Adds all of the titles, in order, or refuses before adding any. */
-export function addTasks(workspace: Workspace, place: Place, titles: readonly string[]): string[] {
+export function addTasks(workspace: Workspace, place: Place, titles: readonly string[], glance?: Glance): string[] {
   for (const title of titles) parseOrRefuse(taskFields.shape.title, title);
   if (place.parentTaskId && tasksAt(workspace, place).length + titles.length > LIMITS.subtasksPerTask) {
     throw new Refusal(409, TOO_MANY_SUBTASKS);
   }
   return titles.map((title) =>
-    createRecord(workspace, 'task', { ...place, order: orderAtEnd(tasksAt(workspace, place)), title }),
+    createRecord(workspace, 'task', { ...place, order: orderAtEnd(tasksAt(workspace, place)), title }, glance),
   );
+}
+
+export function addToList(workspace: Workspace, listId: string, titles: readonly string[], glance?: Glance): string[] {
+  return addTasks(workspace, { listId, parentTaskId: null }, titles, glance);
 }
 
 export function toggleTask(workspace: Workspace, task: Task): Applied {

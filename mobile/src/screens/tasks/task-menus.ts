@@ -3,6 +3,7 @@ import { attempt } from '../../stores/toasts';
 import { patchRecords } from '../../sync/edits';
 import type { Shown } from '../../sync/view';
 import type { Workspace } from '../../sync/workspace';
+import { listsOf } from '../../utils/lists';
 import { activeMembers } from '../../utils/members';
 import { move, remove } from './task-actions';
 import { placeOf, under } from './task-edits';
@@ -30,7 +31,7 @@ export function showAssigneeMenu(workspace: Workspace, task: Task): void {
 export function showListMenu(workspace: Workspace, task: Task): void {
   showMenu(
     'Move to list',
-    workspace.view.lists('task').map(({ id, name, shared }) => ({
+    listsOf(workspace.view, 'task').map(({ id, name, shared }) => ({
       label: name,
       icon: shared ? 'users' : 'lock',
       isChosen: id === task.listId,
@@ -41,8 +42,7 @@ export function showListMenu(workspace: Workspace, task: Task): void {
 
 function showParentMenu(workspace: Workspace, task: Task): void {
   const { view } = workspace;
-  const parents = view
-    .lists('task')
+  const parents = listsOf(view, 'task')
     .flatMap((list) => view.within('task', list.id))
     .filter(({ id }) => id !== task.id && id !== task.parentTaskId);
   const openFirst = ['open', 'done'].flatMap((status) => parents.filter((parent) => parent.status === status));
@@ -88,7 +88,7 @@ function reorderChoices(workspace: Workspace, task: Task): (Choice | undefined)[
 
 /** All that a drag or a swipe can do, for keyboards and screen readers too. */
 export function showRowMenu(workspace: Workspace, task: Task, openDetails: () => void): void {
-  const hasOtherLists = !task.parentTaskId && workspace.view.lists('task').length > 1;
+  const hasOtherLists = !task.parentTaskId && listsOf(workspace.view, 'task').length > 1;
   showMenu(task.title, [
     { label: 'Open details', icon: 'edit-3', onPress: openDetails },
     ...reorderChoices(workspace, task),

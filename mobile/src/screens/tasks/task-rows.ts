@@ -1,4 +1,5 @@
 import type { Shown, View } from '../../sync/view';
+import { listsOf } from '../../utils/lists';
 import { placeOf, under, type Place } from './task-edits';
 
 // The Tasks tab is one flat list of keys: a task's or a list's id, `DONE_ROW`, or `ADD_ROW` and a parent's id.
@@ -14,7 +15,7 @@ export interface RowOptions {
 
 export function buildTaskRows(view: View, { expandedIds, lingeringIds, showsDone }: RowOptions): string[] {
   const expanded = new Set(expandedIds);
-  const lists = view.lists('task');
+  const lists = listsOf(view, 'task');
   const rows: string[] = [];
   const done: Shown<'task'>[] = [];
 
@@ -70,6 +71,6 @@ export function landingOf(
     if (neighbour && !neighbour.parentTaskId) return { place: placeOf(neighbour), afterId: row };
     if (view.get('list', row)) return { place: { listId: row, parentTaskId: null }, afterId: null };
   }
-  const [first] = view.lists('task');
+  const [first] = listsOf(view, 'task');
   return first && { place: { listId: first.id, parentTaskId: null }, afterId: null };
 }

@@ -1,11 +1,12 @@
 import { WISH_STEPS, wishEditRefusal, wishStepRefusal, type WishStep } from '@couples/domain';
 import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from '../../components/basics/Button';
-import { PendingMark } from '../../components/basics/Icon';
 import { Label } from '../../components/basics/Label';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { Card, CardRow } from '../../components/layout/Card';
-import { FormScroll, StackScreen } from '../../components/layout/Screen';
+import { FormScroll } from '../../components/layout/FormScroll';
+import { StackScreen } from '../../components/layout/Screen';
 import { useMemberName, useRecord, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { attempt, attemptWithUndo } from '../../stores/toasts';
@@ -73,7 +74,7 @@ export function WishDetailScreen({ route: { params }, navigation }: ScreenProps<
           <CardRow icon="user" title="Wished by" value={wisher} />
           <CardRow icon="award" title="Points" value={String(wish.points)} />
           <CardRow icon="flag" title={statusOf(wish, claimer)}>
-            <PendingMark of={wish} />
+            <SyncMarks of={wish} />
           </CardRow>
         </Card>
       </FormScroll>

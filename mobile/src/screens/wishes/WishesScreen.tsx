@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
-import { PendingMark } from '../../components/basics/Icon';
 import { Label } from '../../components/basics/Label';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { Segments } from '../../components/forms/Segments';
 import { Card, ListCard } from '../../components/layout/Card';
 import { TabScreen } from '../../components/layout/Screen';
@@ -56,7 +56,7 @@ const WishRow = memo(function WishRow({ wish }: { wish: Shown<'wish'> }): ReactN
       isStruck={wish.status === 'confirmed'}
       onPress={() => navigation.navigate('WishDetail', { id: wish.id })}
     >
-      <PendingMark of={wish} />
+      <SyncMarks of={wish} />
     </ListCard>
   );
 });

@@ -1,7 +1,7 @@
 import type { AgendaEntry } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { PendingMark } from '../../../components/basics/Icon';
+import { SyncMarks } from '../../../components/feedback/SyncMarks';
 import { ListCard } from '../../../components/layout/Card';
 import { useRecord } from '../../../hooks/useWorkspace';
 import { formatTime } from '../../../services/region';
@@ -29,7 +29,7 @@ export function AgendaRow({ entry }: { entry: Entry }): ReactNode {
         detail={detail}
         onPress={() => navigation.navigate('EventEditor', { id: event.id })}
       >
-        <PendingMark of={event} />
+        <SyncMarks of={event} />
       </ListCard>
     );
   }
@@ -42,7 +42,7 @@ export function AgendaRow({ entry }: { entry: Entry }): ReactNode {
       detail={`${when} · ${parent ? `subtask of ${parent.title}` : 'task'}`}
       onPress={() => navigation.navigate('TaskDetail', { id: task.id })}
     >
-      <PendingMark of={task} />
+      <SyncMarks of={task} />
     </ListCard>
   );
 }

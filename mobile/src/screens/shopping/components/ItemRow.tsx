@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/basics/Button';
-import { PendingMark } from '../../../components/basics/Icon';
 import { Label, NotePreview } from '../../../components/basics/Label';
 import { Touchable } from '../../../components/basics/Touchable';
+import { SyncMarks } from '../../../components/feedback/SyncMarks';
 import { TickMark } from '../../../components/forms/Checkbox';
 import { Card } from '../../../components/layout/Card';
 import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
@@ -50,7 +50,7 @@ export const ItemRow = memo(function ItemRow({ id }: { id: string }): ReactNode 
               </Label>
             )}
           </View>
-          <PendingMark of={item} />
+          <SyncMarks of={item} />
         </Touchable>
         <IconButton icon="chevron-right" tone="muted" label={`Details of ${item.name}`} onPress={open} />
       </View>

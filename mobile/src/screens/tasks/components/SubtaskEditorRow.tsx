@@ -2,8 +2,9 @@ import { initialsOf } from '@couples/domain';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/basics/Avatar';
-import { Icon, PendingMark } from '../../../components/basics/Icon';
+import { Icon } from '../../../components/basics/Icon';
 import { Touchable } from '../../../components/basics/Touchable';
+import { SyncMarks } from '../../../components/feedback/SyncMarks';
 import { AutoSaveField } from '../../../components/forms/AutoSaveField';
 import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
 import { layout } from '../../../theme/layout';
@@ -43,7 +44,7 @@ export const SubtaskEditorRow = memo(function SubtaskEditorRow({ id }: { id: str
         ) : (
           <TaskText task={task} label={`Rename ${task.title}`} onPress={() => setRenaming(true)} />
         )}
-        <PendingMark of={task} />
+        <SyncMarks of={task} />
         <Touchable
           aria-label={`Assign ${task.title}${assignee ? `, now ${initialsOf(assignee)}, ${assignee}` : ''}`}
           onPress={() => showAssigneeMenu(workspace, task)}

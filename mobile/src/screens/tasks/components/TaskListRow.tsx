@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/basics/Avatar';
-import { Icon, PendingMark } from '../../../components/basics/Icon';
+import { Icon } from '../../../components/basics/Icon';
 import { Touchable } from '../../../components/basics/Touchable';
+import { SyncMarks } from '../../../components/feedback/SyncMarks';
 import { SectionHeading } from '../../../components/lists/SectionHeading';
 import { useRecord, useView } from '../../../hooks/useWorkspace';
 import { toggleExpanded, usePreferences } from '../../../services/preferences';
@@ -43,7 +44,7 @@ function TaskRow({ task }: { task: Shown<'task'> }): ReactNode {
       <TaskShell task={task} below={task.total > 0 && <Expander task={task} />}>
         <TaskText task={task} onPress={() => navigation.navigate('TaskDetail', { id: task.id })} />
         <View style={layout.row}>
-          <PendingMark of={task} />
+          <SyncMarks of={task} />
           {task.assigneeId && <Avatar memberId={task.assigneeId} />}
         </View>
       </TaskShell>

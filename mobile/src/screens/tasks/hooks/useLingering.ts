@@ -10,8 +10,10 @@ export function useLingering(): string[] {
   const [store] = useState(() => createStore<{ ids: string[] }>(() => ({ ids: [] })));
   useEffect(
     () =>
-      view.onParentCompleted((id) => {
-        store.setState(({ ids }) => ({ ids: [...ids, id] }));
+      view.onChange((before, after) => {
+        if (before.entity !== 'task' || after.entity !== 'task') return;
+        if (before.status === 'done' || after.status === 'open' || after.total === 0) return;
+        store.setState(({ ids }) => ({ ids: [...ids, after.id] }));
         setTimeout(() => store.setState(({ ids }) => ({ ids: ids.slice(1) })), LINGER_MS);
       }),
     [view, store],
