@@ -63,7 +63,7 @@ describe('signing in', () => {
         'Wrong email or password',
       );
     }
-    await submitSignInPage(server.url, { ...newcomer(), email: email.toUpperCase() }).expect(409);
+    await submitSignInPage(server.url, { ...newcomer(), displayName: 'Ben', email: email.toUpperCase() }).expect(409);
   });
 
   it.each([

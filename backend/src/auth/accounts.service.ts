@@ -29,10 +29,14 @@ export class AccountsService {
     await this.database.run(({ manager }) =>
       manager.createQueryBuilder().insert().into(UserEntity).values(user).orIgnore().execute(),
     );
-    if ((await this.byEmail(email))?.id !== user.id) {
-      throw new Refusal(409, 'This email already has an account. Sign in instead.');
-    }
-    return user.id;
+    const holder = await this.byEmail(email);
+    if (holder?.id === user.id) return user.id;
+
+    // A double tap, or a retry on a bad signal, sends the same form again.
+    const isSameForm =
+      holder?.displayName === displayName && (await passwordMatches(form.password, holder.passwordHash));
+    if (!isSameForm) throw new Refusal(409, 'This email already has an account. Sign in instead.');
+    return holder.id;
   }
 
   private byEmail(email: string): Promise<UserEntity | null> {
