@@ -8,6 +8,19 @@ export const PHONE: BrowserContextOptions = {
   timezoneId: 'Europe/London',
 };
 
+/** A script clicks faster than any person, so each single click is dated later, or it would pass for a double tap. */
+function spaceOutClicks() {
+  let extraMs = 0;
+  Object.defineProperty(UIEvent.prototype, 'timeStamp', {
+    get() {
+      return Reflect.get(Event.prototype, 'timeStamp', this) + extraMs;
+    },
+  });
+  let isMouse = false;
+  addEventListener('pointerdown', ({ pointerType }) => (isMouse = pointerType === 'mouse'), true);
+  addEventListener('mousedown', ({ detail }) => (extraMs += isMouse && detail === 1 ? 60_000 : 0), true);
+}
+
 /** One partner's phone: a browser context of its own, and the words for using the app on it. */
 export class Phone {
   /** Page errors, policy violations and requests to other hosts. */
@@ -43,6 +56,7 @@ export class Phone {
       ...options,
       storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
     });
+    await context.addInitScript(spaceOutClicks);
     return new Phone(await context.newPage(), url);
   }
 

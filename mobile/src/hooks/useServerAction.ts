@@ -24,7 +24,9 @@ export function useServerAction(): ServerAction {
   return {
     isBusy: state.isBusy,
     problem: state.problem,
-    run: (action) => void (state.isBusy || attempt(action)),
+    run(action) {
+      if (!state.isBusy) void attempt(action);
+    },
     clear: () => setState(({ isBusy }) => ({ isBusy })),
   };
 }

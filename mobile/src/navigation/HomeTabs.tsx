@@ -1,7 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/basics/Icon';
+import { Touchable } from '../components/basics/Touchable';
 import { useNotifications } from '../notifications/useNotifications';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ShoppingScreen } from '../screens/shopping/ShoppingScreen';
@@ -23,6 +24,11 @@ const TABS: [name: keyof TabRoutes, icon: IconName, screen: ComponentType][] = [
   ['Calendar', 'calendar', CalendarScreen],
 ];
 
+/** A form's Save button lies over the tabs, so they need the double-tap guard too. */
+function TabButton({ href: _href, ref: _ref, ...button }: BottomTabBarButtonProps): ReactNode {
+  return <Touchable {...button} />;
+}
+
 export function HomeTabs(): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
@@ -32,6 +38,7 @@ export function HomeTabs(): ReactNode {
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,
+        tabBarButton: (button) => <TabButton {...button} />,
         tabBarActiveTintColor: colors.action,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',

@@ -16,6 +16,7 @@ interface Props {
   kind?: keyof typeof TONES;
   icon?: IconName;
   isBusy?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,12 +37,18 @@ const useStyles = themedStyles((colors) => {
   };
 });
 
-export function Button({ label, onPress, kind = 'main', icon, isBusy = false, style }: Props): ReactNode {
+export function Button({ label, onPress, kind = 'main', icon, isBusy = false, isRepeatable, style }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const tone = TONES[kind];
   return (
-    <Touchable onPress={onPress} disabled={isBusy} aria-busy={isBusy} style={[layout.row, styles[kind], style]}>
+    <Touchable
+      onPress={onPress}
+      isRepeatable={isRepeatable}
+      disabled={isBusy}
+      aria-busy={isBusy}
+      style={[layout.row, styles[kind], style]}
+    >
       {isBusy ? <ActivityIndicator color={colors[tone]} aria-hidden /> : icon && <Icon name={icon} tone={tone} />}
       <Label kind="strong" tone={tone} style={[layout.shrink, layout.centered]}>
         {label}

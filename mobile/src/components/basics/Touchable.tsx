@@ -1,11 +1,22 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useId, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { isSecondTap, noteTap } from '../../services/double-tap';
+import { tapOf } from '../../services/tap-events';
 import { usePressQuirks } from '../../services/web-quirks';
 import { SIZE } from '../../theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** For a stepper or a zoom button, where every quick tap is meant. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 const styles = StyleSheet.create({
@@ -13,14 +24,31 @@ const styles = StyleSheet.create({
   dimmed: { opacity: 0.55 },
 });
 
-/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ style, role = 'button', ...props }: TouchableProps): ReactNode {
-  const quirks = usePressQuirks({ ...props, role });
+/** Anything that can be tapped: large enough for a thumb, dimmed while pressed, and deaf to a double tap's second half. */
+export function Touchable({
+  style,
+  role = 'button',
+  isRepeatable = false,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
+  const control = { id: useId(), isRepeatable };
+
+  function press(event: GestureResponderEvent): void {
+    const tap = tapOf(event);
+    if (tap) {
+      if (isSecondTap(tap, control)) return;
+      noteTap(tap, control);
+    }
+    onPress?.(event);
+  }
+
+  const pressable = { ...props, role, onPress: press };
+  const quirks = usePressQuirks(pressable);
   return (
     <Pressable
-      {...props}
+      {...pressable}
       {...quirks}
-      role={role}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { closeDialog, useDialog, type Choice, type Confirmation, type Menu } from '../../stores/dialogs';
 import { layout, VIRTUALISED } from '../../theme/layout';
@@ -96,7 +96,14 @@ export function DialogSheet(): ReactNode {
       onRequestClose={closeDialog}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={closeDialog} style={StyleSheet.absoluteFill} />
+        <Touchable
+          role="none"
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          onPress={closeDialog}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.sheet, { paddingBottom: SPACE.lg + bottom }]}>
           <Label kind="title" role="heading" numberOfLines={3}>
             {dialog.title}

@@ -1,5 +1,5 @@
 import { WISH_STEPS, wishEditRefusal, wishStepRefusal, type WishStep } from '@couples/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../components/basics/Button';
 import { Label } from '../../components/basics/Label';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
@@ -13,8 +13,6 @@ import { attempt, attemptWithUndo } from '../../stores/toasts';
 import { deleteRecords, stepWish } from '../../sync/edits';
 import { statusOf } from './wish-wording';
 
-const DOUBLE_TAP_MS = 500;
-
 const STEP_LABELS: Record<WishStep, string> = {
   claim: 'Claim this wish',
   fulfil: 'Mark as fulfilled',
@@ -27,15 +25,11 @@ export function WishDetailScreen({ route: { params }, navigation }: ScreenProps<
   const { userId } = workspace.identity;
   const wish = useRecord('wish', params.id);
   const [wisher, claimer] = [useMemberName(wish?.wisherId), useMemberName(wish?.claimedBy)];
-  const [hasJustStepped, setJustStepped] = useState(false);
   if (!wish) return <GoneScreen title="Wish" />;
 
   const steps = WISH_STEPS.filter((step) => !wishStepRefusal(wish, step, userId));
   function take(step: WishStep): void {
     attempt(() => stepWish(workspace, params.id, step));
-    // The next step's button takes this one's place, where a double tap would press it.
-    setJustStepped(true);
-    setTimeout(setJustStepped, DOUBLE_TAP_MS, false);
   }
 
   const remove = (): void => {
@@ -61,7 +55,6 @@ export function WishDetailScreen({ route: { params }, navigation }: ScreenProps<
             key={step}
             kind={step === 'reopen' ? 'plain' : 'main'}
             label={STEP_LABELS[step]}
-            isBusy={hasJustStepped}
             onPress={() => take(step)}
           />
         ))

@@ -81,8 +81,8 @@ export function MonthGrid({ weeks, chosen, countOn, onChoose }: Props): ReactNod
           </Label>
           {chosen !== today && <Button kind="link" label="Today" onPress={() => onChoose(today)} />}
         </View>
-        <IconButton icon="chevron-left" label="Previous month" onPress={() => turn(-1)} />
-        <IconButton icon="chevron-right" label="Next month" onPress={() => turn(1)} />
+        <IconButton isRepeatable icon="chevron-left" label="Previous month" onPress={() => turn(-1)} />
+        <IconButton isRepeatable icon="chevron-right" label="Next month" onPress={() => turn(1)} />
       </View>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((date) => (
