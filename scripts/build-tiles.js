@@ -13,9 +13,13 @@ const [GZIP, VECTOR_TILE] = [2, 1];
 
 /** Makes a line that crosses the antimeridian continuous, where it would otherwise be drawn round the globe. */
 function unwrap(line) {
-  let previous = line[0][0];
-  const points = line.map(([lon, lat]) => [(previous = lon + 360 * Math.round((previous - lon) / 360)), lat]);
-  const [[first], [last, lat]] = [points[0], points.at(-1)];
+  const points = [];
+  for (const [lon, lat] of line) {
+    const previous = points.at(-1)?.[0] ?? lon;
+    points.push([lon + 360 * Math.round((previous - lon) / 360), lat]);
+  }
+  const [first] = points[0];
+  const [last, lat] = points.at(-1);
   // Antarctica's coast does go round the globe, and closes over the pole.
   return Math.abs(last - first) > 180 && lat < -60 ? [...points, [last, -90], [first, -90], points[0]] : points;
 }
@@ -61,7 +65,11 @@ function archive(tiles) {
   const header = Buffer.alloc(HEADER_BYTES);
   header.write('PMTiles\x03');
   let offset = HEADER_BYTES;
-  const spans = sections.flatMap(({ length }) => [(offset += length) - length, length]);
+  const spans = [];
+  for (const { length } of sections) {
+    spans.push(offset, length);
+    offset += length;
+  }
   [...spans, tiles.length, tiles.length, tiles.length].forEach((value, index) =>
     header.writeBigUInt64LE(BigInt(value), 8 + index * 8),
   );

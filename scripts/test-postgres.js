@@ -2,5 +2,6 @@ import { buildServer, install, run } from './workspace.js';
 
 install();
 buildServer();
-process.env.TEST_DATABASE_URL ??= await (await import('./postgres.js')).startPostgres();
+const { startPostgres } = await import('./postgres.js');
+process.env.TEST_DATABASE_URL ??= await startPostgres();
 run('vitest run backend released-formats');

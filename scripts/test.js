@@ -8,5 +8,6 @@ run('tsc -p mobile');
 run('vitest run');
 run('jest', 'mobile');
 buildWeb();
-(await import('./chromium.js')).ensureChromium();
+const { ensureChromium } = await import('./chromium.js');
+ensureChromium();
 run('playwright test');

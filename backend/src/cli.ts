@@ -52,13 +52,17 @@ program
 program
   .command('demo')
   .description('start a server in memory, on loopback, with sample data')
-  .action(async () => (await import('./operator/demo.ts')).runDemo(process.env.PORT));
+  .action(async () => {
+    const { runDemo } = await import('./operator/demo.ts');
+    await runDemo(process.env.PORT);
+  });
 
 program
   .command('backup <file>')
   .description('copy the SQLite database, also while the server runs')
   .action(async (file: string) => {
-    (await import('./operator/backup.ts')).backUp(sqliteFolder(), resolve(file));
+    const { backUp } = await import('./operator/backup.ts');
+    backUp(sqliteFolder(), resolve(file));
     console.log(`Backed up to ${resolve(file)}`);
   });
 
@@ -66,7 +70,8 @@ program
   .command('restore <file>')
   .description('replace the SQLite database with a backup; stop the server first')
   .action(async (file: string) => {
-    const replaced = await (await import('./operator/backup.ts')).restore(sqliteFolder(), resolve(file));
+    const { restore } = await import('./operator/backup.ts');
+    const replaced = await restore(sqliteFolder(), resolve(file));
     console.log(`Restored. Phones will download afresh.${replaced ? ` The previous database is now ${replaced}` : ''}`);
   });
 
@@ -74,7 +79,8 @@ program
   .command('new-generation')
   .description('make phones download afresh; run it after pg_restore, before starting the server')
   .action(async () => {
-    await withDatabase((await import('./operator/backup.ts')).startNewGeneration);
+    const { startNewGeneration } = await import('./operator/backup.ts');
+    await withDatabase(startNewGeneration);
     console.log('Phones will download afresh once the server has started.');
   });
 

@@ -20,7 +20,10 @@ function postgresStatement(portable: string): { name: string; text: string } {
   let statement = postgresStatements.get(portable);
   if (!statement) {
     let count = 0;
-    const text = portable.replaceAll('IN (?)', '= ANY(?)').replaceAll('?', () => `$${++count}`);
+    const text = portable.replaceAll('IN (?)', '= ANY(?)').replaceAll('?', () => {
+      count += 1;
+      return `$${count}`;
+    });
     statement = { name: `s${postgresStatements.size}`, text };
     postgresStatements.set(portable, statement);
   }
@@ -46,7 +49,9 @@ export async function postgresSql(runner: QueryRunner): Promise<Sql> {
       sent.push(result);
       return Promise.resolve();
     },
-    settle: async () => void (await Promise.all(sent.splice(0))),
+    async settle() {
+      await Promise.all(sent.splice(0));
+    },
   };
 }
 
@@ -60,7 +65,9 @@ export function sqliteSql(runner: QueryRunner): Sql {
   return {
     manager: runner.manager,
     query,
-    send: async (text, parameters) => void (await query(text, parameters)),
+    async send(text, parameters) {
+      await query(text, parameters);
+    },
     settle: () => Promise.resolve(),
   };
 }

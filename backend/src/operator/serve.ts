@@ -10,7 +10,11 @@ function describeStorage(storage: Storage): string {
 export async function serve(settings: Settings): Promise<RunningServer> {
   const server = await startServer(settings);
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => void (stopping ??= server.stop()));
+  function stopOnce(): void {
+    stopping ??= server.stop();
+  }
+  process.on('SIGTERM', stopOnce);
+  process.on('SIGINT', stopOnce);
   console.log(`Couples Household is at ${settings.publicUrl}\nData: ${describeStorage(settings.storage)}`);
   return server;
 }

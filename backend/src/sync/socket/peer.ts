@@ -15,14 +15,17 @@ export class Peer {
     readonly socket: WebSocket,
     readonly caller: Caller,
   ) {
-    socket.on('message', () => (this.wasHeard = true));
+    socket.on('message', () => {
+      this.wasHeard = true;
+    });
     socket.on('pong', (data) => {
       this.wasHeard = true;
       this.awaitingPong.get(data.toString())?.();
       this.awaitingPong.delete(data.toString());
     });
     socket.on('close', (code) => {
-      if (code !== NO_CLOSE_FRAME) for (const confirm of this.awaitingPong.values()) confirm();
+      if (code === NO_CLOSE_FRAME) return;
+      for (const confirm of this.awaitingPong.values()) confirm();
     });
     // ws has closed the socket by then, with the code that fits.
     socket.on('error', () => undefined);
@@ -41,7 +44,8 @@ export class Peer {
 
   /** Calls back once the phone has shown that it got everything sent so far. */
   whenReceived(confirm: () => void): void {
-    const mark = String(++this.pings);
+    this.pings += 1;
+    const mark = String(this.pings);
     this.awaitingPong.set(mark, confirm);
     this.socket.ping(mark);
   }

@@ -15,11 +15,15 @@ export class SetMap<Value> {
   }
 
   add(key: string, value: Value): void {
-    this.groups.set(key, (this.groups.get(key) ?? new Set<Value>()).add(value));
+    const group = this.groups.get(key) ?? new Set<Value>();
+    group.add(value);
+    this.groups.set(key, group);
   }
 
   delete(key: string, value: Value): void {
     const group = this.groups.get(key);
-    if (group?.delete(value) && group.size === 0) this.groups.delete(key);
+    if (!group) return;
+    group.delete(value);
+    if (group.size === 0) this.groups.delete(key);
   }
 }

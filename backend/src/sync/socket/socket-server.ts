@@ -49,7 +49,7 @@ export class SocketServer implements OnApplicationBootstrap, BeforeApplicationSh
       server: this.http.httpAdapter.getHttpServer() as Server,
       path: '/ws',
       maxPayload: SOCKET_LIMITS.messageBytes,
-      handleProtocols: (offered) => offered.has(SOCKET_PROTOCOL) && SOCKET_PROTOCOL,
+      handleProtocols: (offered) => (offered.has(SOCKET_PROTOCOL) ? SOCKET_PROTOCOL : false),
       verifyClient: ({ req }, answer) => {
         this.verify(req, () => answer(true)).catch((error: unknown) => {
           const { status, message } = describeFailure(error);
