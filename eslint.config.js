@@ -39,7 +39,7 @@ const forbid = (files, group, message) => ({
 });
 
 export default tseslint.config(
-  { ignores: ['**/dist/', 'mobile/{android,ios,.expo}/', 'test-results/'] },
+  { ignores: ['**/dist/', 'mobile/{android,ios,.expo}/', 'test-results/', '.dev/'] },
   js.configs.recommended,
   tseslint.configs.recommended,
   {
@@ -53,6 +53,7 @@ export default tseslint.config(
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
+      'import-x/no-extraneous-dependencies': ['error', { includeTypes: true }],
       'import-x/order': [
         'error',
         {
@@ -71,6 +72,7 @@ export default tseslint.config(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/unbound-method': 'off',
+      'import-x/no-extraneous-dependencies': ['error', { includeTypes: true, devDependencies: false }],
     },
   },
   { rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }] } },
