@@ -11,12 +11,14 @@ import {
   statSync,
   writeFileSync,
 } from 'node:fs';
-import { delimiter, dirname, join } from 'node:path';
+import { basename, delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+export const MAP_WORKER = join(ROOT, 'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs');
+const SERVER_STAMP = 'backend/dist/.built';
 
-const ENVIRONMENT = {
+export const ENVIRONMENT = {
   PATH: [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter),
   npm_config_global: 'false',
   EXPO_NO_TELEMETRY: '1',
@@ -51,7 +53,8 @@ function fingerprint(inputs) {
 
 /** The stamp lives in the output, so that removing the output also makes it stale. */
 function step(stamp, inputs, make) {
-  const [file, current] = [join(ROOT, stamp), fingerprint(inputs)];
+  const file = join(ROOT, stamp);
+  const current = fingerprint(inputs);
   if (existsSync(file) && readFileSync(file, 'utf8') === current) return;
   make?.();
   mkdirSync(dirname(file), { recursive: true });
@@ -74,10 +77,15 @@ export function buildServer() {
   const clean = () =>
     ['domain/dist', 'backend/dist'].forEach((folder) => rmSync(join(ROOT, folder), { recursive: true, force: true }));
   if (!existsSync(join(ROOT, 'domain/dist'))) clean();
-  step('backend/dist/.built', inputs, () => {
+  step(SERVER_STAMP, inputs, () => {
     clean();
     run('tsc -b backend --force', '.', process.stderr);
   });
+}
+
+/** For when a watcher is about to write over the build, which the stamp would then misdescribe. */
+export function forgetServerBuild() {
+  rmSync(join(ROOT, SERVER_STAMP), { force: true });
 }
 
 export function buildWeb() {
@@ -93,7 +101,6 @@ export function buildWeb() {
   ];
   step('mobile/dist/.built', inputs, () => {
     run('expo export --platform web', 'mobile', process.stderr);
-    const worker = 'maplibre-gl-worker.mjs';
-    copyFileSync(join(ROOT, 'node_modules/maplibre-gl/dist', worker), join(ROOT, 'mobile/dist', worker));
+    copyFileSync(MAP_WORKER, join(ROOT, 'mobile/dist', basename(MAP_WORKER)));
   });
 }
