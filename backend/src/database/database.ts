@@ -17,6 +17,9 @@ export class Database {
 
   constructor(
     private readonly source: DataSource,
+    /** Stays the same for life, through restores too. */
+    readonly installationId: string,
+    /** Changes at every restore. */
     readonly generation: string,
   ) {
     this.isSqlite = source.options.type !== 'postgres';

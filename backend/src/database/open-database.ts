@@ -58,8 +58,10 @@ export async function openDatabase(storage: Storage): Promise<Database> {
   });
   try {
     await migrate(source);
-    const [{ generation }] = await source.query<[{ generation: string }]>('SELECT generation FROM installation');
-    return new Database(source, generation);
+    const [{ id, generation }] = await source.query<[{ id: string; generation: string }]>(
+      'SELECT id, generation FROM installation',
+    );
+    return new Database(source, id, generation);
   } catch (error) {
     await source.destroy();
     throw error;
