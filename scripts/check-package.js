@@ -21,9 +21,10 @@ assert.match(
 );
 
 const port = await freePort();
+const env = { PATH: process.env.PATH, PORT: port, DATA_DIR: join(folder, 'data') };
 const server = spawn(command, {
   cwd: folder,
-  env: { PATH: process.env.PATH, PORT: port, DATA_DIR: join(folder, 'data') },
+  env,
   stdio: ['ignore', 'pipe', 'inherit'],
 });
 const exited = once(server, 'exit');
@@ -36,6 +37,7 @@ try {
   for (const path of ['/health', '/docs', '/app/maplibre-gl-worker.mjs', tiles, font])
     assert.equal((await get(path)).status, 200, path);
   assert.equal((await get('/me')).status, 401);
+  assert.match(execFileSync(command, ['backup', join(folder, 'backup')], { env, encoding: 'utf8' }), /Backed up/);
 } finally {
   server.kill();
 }

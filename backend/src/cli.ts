@@ -1,10 +1,14 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import type { Database } from './database/database.ts';
-import { OperatorError } from './operator-error.ts';
+import { sqliteFileIn } from './database/sqlite-file.ts';
+import { storageFaultOf } from './database/storage-fault.ts';
+import { adviceFor, newDatabaseNotice, noDatabaseAdvice } from './operator/advice.ts';
+import { DAMAGED_EXIT_CODE, OperatorError } from './operator-error.ts';
 import { readSettings } from './settings.ts';
 
 const SETTINGS_HELP = `
@@ -12,6 +16,8 @@ Settings (environment variables):
   PORT, HOST       where to listen (3000, 127.0.0.1)
   PUBLIC_URL       the address that people use (http://localhost:PORT)
   DATA_DIR         the folder of the SQLite database (your data folder)
+  BACKUP_DIR       the folder of its daily backups (DATA_DIR-backups)
+  BACKUPS_KEPT     how many of them stay; 0 makes none (14)
   DATABASE_URL     use PostgreSQL instead
   SIGN_UP          off takes no new accounts (on)
   SUPPORT_URL      where the support link leads (a help page)
@@ -21,8 +27,18 @@ Settings (environment variables):
 
 async function withDatabase<T>(work: (database: Database) => Promise<T>): Promise<T> {
   const { openDatabase } = await import('./database/open-database.ts');
-  const database = await openDatabase(readSettings(process.env).storage);
+  const settings = readSettings(process.env);
+  const database = await openDatabase(settings.storage);
+  if (database.isNew) console.log(newDatabaseNotice(settings));
   return work(database).finally(() => database.close());
+}
+
+/** For commands that mean nothing on a new database. Making one would hide that the old one is lost. */
+function requireDatabase(): void {
+  const settings = readSettings(process.env);
+  if (settings.storage.kind === 'sqlite' && !existsSync(sqliteFileIn(settings.storage.folder))) {
+    throw new OperatorError(noDatabaseAdvice(settings));
+  }
 }
 
 function sqliteFolder(): string {
@@ -61,8 +77,9 @@ program
   .command('backup <file>')
   .description('copy the SQLite database, also while the server runs')
   .action(async (file: string) => {
+    requireDatabase();
     const { backUp } = await import('./operator/backup.ts');
-    backUp(sqliteFolder(), resolve(file));
+    await backUp(sqliteFolder(), resolve(file));
     console.log(`Backed up to ${resolve(file)}`);
   });
 
@@ -70,16 +87,17 @@ program
   .command('restore <file>')
   .description('replace the SQLite database with a backup; stop the server first')
   .action(async (file: string) => {
-    const { restore } = await import('./operator/backup.ts');
-    const replaced = await restore(sqliteFolder(), resolve(file));
-    console.log(`Restored. Phones will download afresh.${replaced ? ` The previous database is now ${replaced}` : ''}`);
+    const { restore } = await import('./operator/restore.ts');
+    const lines = await restore(sqliteFolder(), resolve(file));
+    console.log(lines.join('\n'));
   });
 
 program
   .command('new-generation')
   .description('make phones download afresh; run it after pg_restore, before starting the server')
   .action(async () => {
-    const { startNewGeneration } = await import('./operator/backup.ts');
+    requireDatabase();
+    const { startNewGeneration } = await import('./operator/restore.ts');
     await withDatabase(startNewGeneration);
     console.log('Phones will download afresh once the server has started.');
   });
@@ -88,8 +106,10 @@ program
   .command('reset-password <email>')
   .description('give an account a new password and end its sessions')
   .action(async (email: string) => {
+    requireDatabase();
     const { resetPassword } = await import('./operator/reset-password.ts');
-    console.log(`New password: ${await withDatabase((database) => resetPassword(database, email))}`);
+    const password = await withDatabase((database) => resetPassword(database, email));
+    console.log(`New password: ${password}`);
   });
 
 program
@@ -101,6 +121,11 @@ program
   });
 
 await program.parseAsync().catch((error: unknown) => {
+  const fault = storageFaultOf(error);
+  if (fault) {
+    const exitCode = ['damaged', 'empty'].includes(fault.kind) ? DAMAGED_EXIT_CODE : 1;
+    program.error(adviceFor(fault.kind, readSettings(process.env)), { exitCode });
+  }
   // A system call's message names the file and the cause.
   if (!(error instanceof OperatorError) && !(error instanceof Error && 'syscall' in error)) throw error;
   program.error(error.message);

@@ -21,6 +21,8 @@ const environment = z.object({
     .pipe(z.string().refine((url) => new URL(url).pathname === '/', 'must have no path after the host'))
     .optional(),
   DATA_DIR: z.string().default(() => envPaths('couples-household', { suffix: '' }).data),
+  BACKUP_DIR: z.string().optional(),
+  BACKUPS_KEPT: z.coerce.number('must be a count of backups').int().min(0).default(14),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -44,6 +46,8 @@ export abstract class Settings {
   abstract host: string;
   abstract publicUrl: string;
   abstract storage: Storage;
+  /** SQLite's daily backups. None are made when `kept` is 0. */
+  abstract backups: { folder: string; kept: number };
   abstract rateLimits: boolean;
   abstract signUp: boolean;
   abstract supportUrl: string | undefined;
@@ -63,6 +67,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     storage: env.DATABASE_URL
       ? { kind: 'postgres', url: env.DATABASE_URL }
       : { kind: 'sqlite', folder: resolve(env.DATA_DIR) },
+    backups: { folder: resolve(env.BACKUP_DIR ?? `${resolve(env.DATA_DIR)}-backups`), kept: env.BACKUPS_KEPT },
     rateLimits: env.RATE_LIMITS,
     signUp: env.SIGN_UP,
     supportUrl: env.SUPPORT_URL,

@@ -2,6 +2,7 @@ import { describeIssue, Refusal, type User } from '@couples/domain';
 import { Body, Controller, Delete, Get, HttpCode, Post, Req, Res } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
+import { storageFaultOf } from '../database/storage-fault.ts';
 import { RateLimits } from '../http/rate-limits.ts';
 import { Settings } from '../settings.ts';
 import { UsersService } from '../users/users.service.ts';
@@ -60,8 +61,9 @@ export class AuthController {
       await this.rates.spend('passwordsPerAccount', form.email);
       response.redirect(await this.oauth.grant(query, await this.accounts.identify(form)));
     } catch (failure) {
-      if (!(failure instanceof Refusal)) throw failure;
-      showAgain(failure.status, { form: failure.message });
+      const refusal = failure instanceof Refusal ? failure : storageFaultOf(failure);
+      if (!refusal) throw failure;
+      showAgain(refusal.status, { form: refusal.message });
     }
   }
 

@@ -1,6 +1,5 @@
 import type Sqlite from 'better-sqlite3';
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync } from 'node:fs';
 import { DataSource, MigrationExecutor, type DataSourceOptions } from 'typeorm';
 import { AuthorizationCodeEntity } from '../auth/authorization-code.entity.ts';
 import { SessionEntity } from '../auth/session.entity.ts';
@@ -8,31 +7,43 @@ import { HouseholdEntity } from '../household/household.entity.ts';
 import { OperatorError } from '../operator-error.ts';
 import type { Storage } from '../settings.ts';
 import { UserEntity } from '../users/user.entity.ts';
-import { Database } from './database.ts';
+import { Database, type Installation } from './database.ts';
 import { MIGRATIONS } from './migrations/index.ts';
+import { makePrivateFolder, openChecked, sqliteFileIn, trackFile, type LockingMode } from './sqlite-file.ts';
+import { storageFaultOf } from './storage-fault.ts';
 
 const MIGRATION_LOCK = 7_001;
 
-export function sqliteFileIn(folder: string): string {
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  return join(folder, 'household.sqlite');
-}
-
-function driverOptions(storage: Storage): DataSourceOptions {
-  if (storage.kind === 'postgres')
-    return { type: 'postgres', url: storage.url, parseInt8: true, connectTimeoutMS: 10_000, extra: { pipeline: true } };
+function sqliteOptions(file: string, lockingMode: LockingMode): DataSourceOptions {
   return {
     type: 'better-sqlite3',
-    database: storage.kind === 'memory' ? ':memory:' : sqliteFileIn(storage.folder),
+    database: file,
     enableWAL: true,
     prepareDatabase(connection: Sqlite.Database) {
+      connection.pragma(`locking_mode = ${lockingMode}`);
       connection.pragma('synchronous = FULL');
       connection.pragma('secure_delete = ON');
     },
   };
 }
 
-async function migrate(source: DataSource): Promise<void> {
+/** Makes the folder, or checks the database in it. Returns the mode in which the database can be opened. */
+function prepareFolder(folder: string): LockingMode {
+  makePrivateFolder(folder);
+  if (!existsSync(sqliteFileIn(folder))) return 'normal';
+  const connection = openChecked(sqliteFileIn(folder));
+  const lockingMode = connection.pragma('locking_mode', { simple: true }) as LockingMode;
+  connection.close();
+  return lockingMode;
+}
+
+function driverOptions(storage: Storage, lockingMode: LockingMode): DataSourceOptions {
+  if (storage.kind === 'memory') return sqliteOptions(':memory:', lockingMode);
+  if (storage.kind === 'sqlite') return sqliteOptions(sqliteFileIn(storage.folder), lockingMode);
+  return { type: 'postgres', url: storage.url, parseInt8: true, connectTimeoutMS: 10_000, extra: { pipeline: true } };
+}
+
+async function migrate(source: DataSource): Promise<{ isNew: boolean }> {
   const runner = source.createQueryRunner();
   const isShared = source.options.type === 'postgres';
   try {
@@ -45,6 +56,7 @@ async function migrate(source: DataSource): Promise<void> {
     }
     await executor.executePendingMigrations();
     if (isShared) await runner.query(`SELECT pg_advisory_unlock(${MIGRATION_LOCK})`);
+    return { isNew: applied.length === 0 };
   } finally {
     await runner.release();
   }
@@ -52,16 +64,16 @@ async function migrate(source: DataSource): Promise<void> {
 
 export async function openDatabase(storage: Storage): Promise<Database> {
   const entities = [UserEntity, SessionEntity, AuthorizationCodeEntity, HouseholdEntity];
-  const source = new DataSource({ ...driverOptions(storage), entities, migrations: MIGRATIONS });
+  const lockingMode = storage.kind === 'sqlite' ? prepareFolder(storage.folder) : 'normal';
+  const source = new DataSource({ ...driverOptions(storage, lockingMode), entities, migrations: MIGRATIONS });
   await source.initialize().catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot open the database: ${error.message || error.code}`);
+    throw storageFaultOf(error) ?? new OperatorError(`Cannot open the database: ${error.message || error.code}`);
   });
   try {
-    await migrate(source);
-    const [{ id, generation }] = await source.query<[{ id: string; generation: string }]>(
-      'SELECT id, generation FROM installation',
-    );
-    return new Database(source, id, generation);
+    const { isNew } = await migrate(source);
+    const [stored] = await source.query<[Omit<Installation, 'isNew'>]>('SELECT id, generation FROM installation');
+    const findFileFault = storage.kind === 'sqlite' ? trackFile(sqliteFileIn(storage.folder)) : undefined;
+    return new Database(source, { ...stored, isNew }, findFileFault);
   } catch (error) {
     await source.destroy();
     throw error;

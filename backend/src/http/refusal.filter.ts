@@ -1,6 +1,7 @@
 import { Refusal } from '@couples/domain';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Response } from 'express';
+import { storageFaultOf } from '../database/storage-fault.ts';
 import { Log } from '../log.ts';
 import { TooManyRequests } from './rate-limits.ts';
 
@@ -8,6 +9,8 @@ export const MAX_BODY_KB = 64;
 
 export function describeFailure(error: unknown): { status: number; message: string } {
   if (error instanceof Refusal) return { status: error.status, message: error.message };
+  const fault = storageFaultOf(error);
+  if (fault) return { status: fault.status, message: fault.message };
   // Express's own middleware marks bad input with a status.
   const { status = 500 } =
     error instanceof HttpException ? { status: error.getStatus() } : (Object(error) as { status?: number });

@@ -1,83 +1,50 @@
 import Sqlite from 'better-sqlite3';
-import { randomUUID } from 'node:crypto';
-import {
-  chmodSync,
-  copyFileSync,
-  existsSync,
-  mkdirSync,
-  mkdtempSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import { dirname, join } from 'node:path';
-import type { Database } from '../database/database.ts';
-import { lockFolder } from '../database/folder-lock.ts';
-import { openDatabase, sqliteFileIn } from '../database/open-database.ts';
+import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { hasTable, isWhole, makePrivateFolder, openChecked, sqliteFileIn } from '../database/sqlite-file.ts';
+import { storageFaultOf } from '../database/storage-fault.ts';
 import { OperatorError } from '../operator-error.ts';
 
-const OWNER_ONLY = 0o600;
+export const OWNER_ONLY = 0o600;
+
+/** The date goes inside, since copying a file loses its own. */
+function dateAndCheck(file: string): void {
+  const copy = new Sqlite(file);
+  try {
+    copy.exec(`BEGIN;
+      DROP TABLE IF EXISTS backup;
+      CREATE TABLE backup AS SELECT ${Date.now()} AS "madeAt";
+      COMMIT`);
+    if (!hasTable(copy, 'installation')) throw new Error('the database is not one of Couples Household');
+    if (!isWhole(copy, 'integrity_check')) throw new Error('the copy failed its integrity check');
+  } finally {
+    copy.close();
+  }
+}
+
+/** The backup gets its name only once it is whole and checked. */
+export async function writeBackup(target: string, copyInto: (file: string) => unknown): Promise<void> {
+  const partial = `${target}.partial`;
+  try {
+    makePrivateFolder(dirname(target));
+    writeFileSync(partial, '', { mode: OWNER_ONLY });
+    await copyInto(partial);
+    dateAndCheck(partial);
+    renameSync(partial, target);
+  } catch (error) {
+    if (existsSync(partial)) rmSync(partial);
+    const cause = storageFaultOf(error)?.kind === 'full' ? 'its disk is full' : (error as Error).message;
+    throw new OperatorError(`Cannot write a backup in ${dirname(target)}: ${cause}.`);
+  }
+}
 
 /** One consistent copy, also while the server is writing. */
-export function backUp(folder: string, target: string): void {
-  const file = sqliteFileIn(folder);
-  if (!existsSync(file)) throw new OperatorError(`There is no database in ${folder}.`);
+export async function backUp(folder: string, target: string): Promise<void> {
   if (existsSync(target)) throw new OperatorError(`${target} exists already. Choose a new name.`);
-  mkdirSync(dirname(target), { recursive: true });
-  // It gets its name only when whole.
-  const partial = `${target}.partial`;
-  writeFileSync(partial, '', { mode: OWNER_ONLY });
-  const source = new Sqlite(file, { readonly: true });
+  const source = openChecked(sqliteFileIn(folder));
   try {
-    source.prepare('VACUUM INTO ?').run(partial);
-    renameSync(partial, target);
+    await writeBackup(target, (file) => source.prepare('VACUUM INTO ?').run(file));
   } finally {
     source.close();
-    rmSync(partial, { force: true });
-  }
-}
-
-/** Tells phones that the history they hold is not this database's, so that they download afresh. */
-export async function startNewGeneration(database: Database): Promise<void> {
-  await database.run((sql) => sql.query('UPDATE installation SET generation = ?', [randomUUID()]));
-}
-
-function checkBackup(file: string, name: string): void {
-  const backup = new Sqlite(file);
-  try {
-    backup.prepare('SELECT generation FROM installation').get();
-    if (backup.pragma('integrity_check', { simple: true }) !== 'ok') throw new Error('it is damaged');
-  } catch (error) {
-    throw new OperatorError(`${name} is not a whole Couples Household backup: ${(error as Error).message}.`);
-  } finally {
-    backup.close();
-  }
-}
-
-/** The backup is checked and migrated on a copy first. Returns where the replaced database was put, if there was one. */
-export async function restore(folder: string, source: string): Promise<string | undefined> {
-  if (!existsSync(source)) throw new OperatorError(`There is no file at ${source}.`);
-  const unlock = lockFolder(folder);
-  const staging = mkdtempSync(join(folder, 'restoring-'));
-  try {
-    const staged = sqliteFileIn(staging);
-    copyFileSync(source, staged);
-    chmodSync(staged, OWNER_ONLY);
-    checkBackup(staged, source);
-    const database = await openDatabase({ kind: 'sqlite', folder: staging });
-    await startNewGeneration(database);
-    await database.close();
-
-    const file = sqliteFileIn(folder);
-    const replaced = existsSync(file) ? join(folder, `replaced-${Date.now()}.sqlite`) : undefined;
-    for (const suffix of ['', '-wal', '-shm']) {
-      if (replaced && existsSync(file + suffix)) renameSync(file + suffix, replaced + suffix);
-      else rmSync(file + suffix, { force: true });
-    }
-    renameSync(staged, file);
-    return replaced;
-  } finally {
-    rmSync(staging, { recursive: true });
-    unlock();
   }
 }

@@ -19,7 +19,8 @@ export class Housekeeping implements OnApplicationBootstrap, OnModuleDestroy {
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.tidy();
+    // On a full disk it fails, and the server must still start.
+    await this.tidy().catch(this.log.failure);
     this.timer = setInterval(() => void this.tidy().catch(this.log.failure), HOUR_MS);
   }
 

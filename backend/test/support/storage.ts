@@ -23,7 +23,7 @@ export async function scratchStore(postgresUrl: string | null = POSTGRES_URL ?? 
     env.DATABASE_URL = Object.assign(new URL(postgresUrl), { pathname: name }).href;
   }
   async function remove() {
-    rmSync(folder, { recursive: true, force: true });
+    for (const made of [folder, `${folder}-backups`]) rmSync(made, { recursive: true, force: true, maxRetries: 3 });
     if (postgresUrl) await queryPostgres(postgresUrl, `DROP DATABASE ${name} WITH (FORCE)`);
   }
   return { env, folder, remove };
