@@ -3,6 +3,21 @@ import { LIMITS, TEXT_LIMITS } from './limits.ts';
 import { Refusal } from './refusal.ts';
 
 const LAST_INSTANT = Date.UTC(9999, 11, 31);
+const CLOCK_TIME = z.regexes.time({ precision: -1 });
+
+const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]+/g;
+/** White space, and the joiners, direction marks, fillers and selectors that draw nothing by themselves. */
+const NOTHING_VISIBLE =
+  // eslint-disable-next-line no-misleading-character-class -- each is meant alone
+  /^[\s\u0085\u00ad\u034f\u061c\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufe00-\ufe0f\uffa0]*$/;
+
+export function isBlank(text: string): boolean {
+  return NOTHING_VISIBLE.test(text);
+}
+
+export function asOneLine(text: string): string {
+  return text.replace(LINE_BREAKS, ' ');
+}
 
 function characterCount(text: string): number {
   return [...text].length;
@@ -15,8 +30,10 @@ function limited(schema: z.ZodString, label: string, max: number): z.ZodString {
     .meta({ maxLength: max });
 }
 
+/** One line. A line break becomes a space, and text that shows nothing becomes empty. */
 export function optionalText(label: string, max: number): z.ZodString {
-  return limited(z.string().trim(), label, max);
+  const line = z.string().overwrite((text) => (isBlank(text) ? '' : asOneLine(text).trim()));
+  return limited(line, label, max);
 }
 
 export function requiredText(label: string, max: number): z.ZodString {
@@ -34,9 +51,18 @@ export function amountSchema(label: string): z.ZodNumber {
 /** Notes keep their outer white space: they save while someone is still typing. */
 export const noteSchema = limited(z.string(), 'Note', TEXT_LIMITS.note);
 export const idSchema = z.uuid().toLowerCase();
-export const instantSchema = z.int().min(0).max(LAST_INSTANT);
-export const dateSchema = z.iso.date();
-export const timeSchema = z.iso.time({ precision: -1 });
+export const instantSchema = z
+  .int()
+  .refine((instant) => instant >= 0 && instant <= LAST_INSTANT, 'The date must be between 1970 and 9999')
+  .meta({ minimum: 0, maximum: LAST_INSTANT });
+export const dateSchema = z
+  .string()
+  .refine((date) => z.regexes.date.test(date), 'The date must be a real day, written like 2027-06-10')
+  .meta({ format: 'date' });
+export const timeSchema = z
+  .string()
+  .refine((time) => CLOCK_TIME.test(time), 'The time must be between 00:00 and 23:59, written like 09:30')
+  .meta({ pattern: CLOCK_TIME.source });
 export const orderSchema = z.number().min(-1e15).max(1e15);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

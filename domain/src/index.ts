@@ -2,6 +2,8 @@ export * from './household/accounts.ts';
 export * from './calendar/agenda.ts';
 export * from './shopping/coupons.ts';
 export * from './time/dates.ts';
+export * from './time/shifts.ts';
+export * from './wishes/points.ts';
 export * from './spending/check-in-rules.ts';
 export * from './calendar/event-rules.ts';
 export * from './household/membership.ts';
