@@ -76,7 +76,6 @@ module.exports = () => ({
     ],
     ['expo-build-properties', { android: { usesCleartextTraffic: isPlainHttp } }],
     '@maplibre/maplibre-react-native',
-    '@react-native-community/datetimepicker',
     'expo-localization',
   ],
 });

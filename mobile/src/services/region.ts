@@ -1,17 +1,16 @@
-import { daysBetween, localDateOf, localTimeOf, type DecimalMark, type Total, type Weekday } from '@couples/domain';
-import { getCalendars, getLocales } from 'expo-localization';
+import { daysBetween, localDateOf, localTimeOf, type DecimalMark, type Total } from '@couples/domain';
+import { getLocales } from 'expo-localization';
+import { firstWeekdayOf, uses24HourClock } from './region-calendar';
 import { currencyOf } from './region-currency';
 
 const [locale] = getLocales();
-const [calendar] = getCalendars();
 const decimalMark: DecimalMark = locale.decimalSeparator === ',' ? ',' : '.';
 
 export const REGION = {
   currency: currencyOf(locale) ?? 'USD',
   decimalMark,
-  // expo-localization counts from Sunday as 1.
-  weekStartsOn: ((calendar.firstWeekday ?? 2) - 1) as Weekday,
-  uses24HourClock: calendar.uses24hourClock ?? undefined,
+  weekStartsOn: firstWeekdayOf(locale),
+  uses24HourClock: uses24HourClock(locale),
 };
 
 const DATE_STYLES = {
@@ -19,10 +18,11 @@ const DATE_STYLES = {
   dayAndYear: { day: 'numeric', month: 'short', year: 'numeric' },
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'short' },
   weekday: { weekday: 'short' },
   time: REGION.uses24HourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', minute: '2-digit' },
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const dateFormats = new Map<string, Intl.DateTimeFormat>();

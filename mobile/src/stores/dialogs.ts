@@ -25,10 +25,25 @@ export interface Confirmation {
   onConfirm: () => void;
 }
 
-/** One sheet serves all, since iOS cannot present a modal while another is closing. */
-export const useDialog = create<{ dialog?: Menu | Confirmation }>(() => ({}));
+export interface MomentQuestion {
+  title: string;
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`. */
+  value: string | null;
+  /** Where the chooser opens when there is no value. */
+  suggestion?: string;
+  /** Runs once the sheet has closed. A Refusal that it throws shows as a toast. */
+  onChoose: (value: string) => void;
+  /** Offers None. */
+  onClear?: () => void;
+}
 
-function open(dialog: Menu | Confirmation): void {
+export type Dialog = Menu | Confirmation | MomentQuestion;
+
+/** One sheet serves all, since iOS cannot present a modal while another is closing. */
+export const useDialog = create<{ dialog?: Dialog }>(() => ({}));
+
+function open(dialog: Dialog): void {
   Keyboard.dismiss();
   useDialog.setState({ dialog });
 }
@@ -39,6 +54,10 @@ export function showMenu(title: string, choices: (Choice | false | undefined)[])
 
 export function confirm(confirmation: Confirmation): void {
   open(confirmation);
+}
+
+export function showMomentChooser(question: MomentQuestion): void {
+  open(question);
 }
 
 export function closeDialog(): void {

@@ -9,6 +9,7 @@ import { Button } from '../basics/Button';
 import { Icon } from '../basics/Icon';
 import { Label } from '../basics/Label';
 import { Touchable } from '../basics/Touchable';
+import { MomentChooser } from '../dates/MomentChooser';
 import { Input } from '../forms/Field';
 
 const SEARCHABLE_FROM = 12;
@@ -108,7 +109,9 @@ export function DialogSheet(): ReactNode {
           <Label kind="title" role="heading" numberOfLines={3}>
             {dialog.title}
           </Label>
-          {'choices' in dialog ? <MenuBody key={dialog.title} {...dialog} /> : <ConfirmationBody {...dialog} />}
+          {'choices' in dialog && <MenuBody key={dialog.title} {...dialog} />}
+          {'onConfirm' in dialog && <ConfirmationBody {...dialog} />}
+          {'mode' in dialog && <MomentChooser key={dialog.title} {...dialog} />}
         </View>
       </KeyboardAvoidingView>
     </Modal>

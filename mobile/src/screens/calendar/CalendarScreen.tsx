@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { Label } from '../../components/basics/Label';
+import { MonthGrid } from '../../components/dates/MonthGrid';
 import { TabScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useToday } from '../../hooks/useNow';
@@ -12,7 +13,6 @@ import { formatDate, REGION } from '../../services/region';
 import { CALENDAR_TASKS, type Shown, type View } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { AgendaRow, type Entry } from './components/AgendaRow';
-import { MonthGrid } from './components/MonthGrid';
 
 function calendarTasks(view: View): Shown<'task'>[] {
   return view.within('task', CALENDAR_TASKS).filter(({ id }) => view.get('task', id));
@@ -49,8 +49,10 @@ export function CalendarScreen(): ReactNode {
         ListHeaderComponent={
           <>
             <MonthGrid
-              weeks={weeks}
+              shown={chosen}
               chosen={chosen}
+              action={chosen !== today && <Button kind="link" label="Today" onPress={() => setPicked(undefined)} />}
+              onShow={setPicked}
               countOn={(date) => days.get(date)?.length ?? 0}
               onChoose={setPicked}
             />

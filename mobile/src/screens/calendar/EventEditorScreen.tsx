@@ -1,9 +1,9 @@
-import { eventFields, parseOrRefuse, type Reminder } from '@couples/domain';
+import { eventFields, minutesAfter, parseOrRefuse, type Reminder } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../components/basics/Button';
+import { MomentRow } from '../../components/dates/MomentRow';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
 import { Field } from '../../components/forms/Field';
-import { MomentRow } from '../../components/forms/MomentRow';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { Card, CardRow } from '../../components/layout/Card';
 import { FormScroll } from '../../components/layout/FormScroll';
@@ -20,10 +20,6 @@ const REMINDERS: Record<Reminder, string> = {
   hour: '1 hour before',
   day: '1 day before',
 };
-
-function anHourAfter(time: string): string {
-  return `${String((Number(time.slice(0, 2)) + 1) % 24).padStart(2, '0')}${time.slice(2)}`;
-}
 
 export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEditor'>): ReactNode {
   const { opened, ...record } = useRecordForm('event', 'id' in params ? params.id : undefined);
@@ -69,7 +65,7 @@ export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEdito
       <FormScroll>
         <Field label="Title" autoFocus={!opened} returnKeyType="done" {...form.bind('title')} />
         <Card>
-          <MomentRow label="Date" mode="date" value={date} onChange={(value) => form.set({ date: value })} />
+          <MomentRow title="Date" mode="date" value={date} onChoose={(value) => form.set({ date: value })} />
           <SwitchRow
             icon="sun"
             title="All day"
@@ -79,17 +75,18 @@ export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEdito
           {startTime !== null && (
             <>
               <MomentRow
-                label="Start time"
+                title="Start time"
                 mode="time"
                 value={startTime}
-                onChange={(value) => form.set({ startTime: value })}
+                onChoose={(value) => form.set({ startTime: value })}
               />
               <MomentRow
-                label="End time"
+                title="End time"
                 mode="time"
                 value={endTime}
-                onChange={(value) => form.set({ endTime: value })}
-                optional={{ startsAs: anHourAfter(startTime), onClear: () => form.set({ endTime: null }) }}
+                onChoose={(value) => form.set({ endTime: value })}
+                suggestion={minutesAfter(startTime, 60)}
+                onClear={() => form.set({ endTime: null })}
               />
             </>
           )}

@@ -1,15 +1,14 @@
 import { parseAmount } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/basics/Button';
+import { MomentRow } from '../../components/dates/MomentRow';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
 import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { AutoSaveField } from '../../components/forms/AutoSaveField';
-import { MomentRow } from '../../components/forms/MomentRow';
 import { Card } from '../../components/layout/Card';
 import { FormScroll } from '../../components/layout/FormScroll';
 import { StackScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
-import { useToday } from '../../hooks/useNow';
 import { useRecord, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { amountText, REGION } from '../../services/region';
@@ -24,7 +23,6 @@ const savingOrNull = (text: string): number | null =>
 export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>): ReactNode {
   const workspace = useWorkspace();
   const item = useRecord('shoppingItem', route.params.id);
-  const today = useToday();
   if (!item) return <GoneScreen title="Item" canBePrivate />;
 
   const setExpiry = (couponExpires: string | null): unknown =>
@@ -62,11 +60,11 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
         />
         <Card>
           <MomentRow
-            label="Expiry date"
+            title="Expiry date"
             mode="date"
             value={item.couponExpires}
-            onChange={setExpiry}
-            optional={{ startsAs: today, onClear: () => setExpiry(null) }}
+            onChoose={setExpiry}
+            onClear={() => setExpiry(null)}
           />
         </Card>
         <Button kind="danger" label="Delete item" onPress={remove} />

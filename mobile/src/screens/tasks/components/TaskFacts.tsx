@@ -1,16 +1,15 @@
-import { dueOn, dueParts, type Patch } from '@couples/domain';
+import { dueParts } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/basics/Button';
 import { Label } from '../../../components/basics/Label';
+import { MomentRow } from '../../../components/dates/MomentRow';
 import { AutoSaveField } from '../../../components/forms/AutoSaveField';
 import { Checkbox } from '../../../components/forms/Checkbox';
-import { MomentRow } from '../../../components/forms/MomentRow';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { Card, CardRow } from '../../../components/layout/Card';
 import { SectionHeading } from '../../../components/lists/SectionHeading';
-import { useToday } from '../../../hooks/useNow';
 import { useMemberName, useRecord, useWorkspace } from '../../../hooks/useWorkspace';
 import { formatInstant } from '../../../services/region';
 import { attempt, attemptWithUndo } from '../../../stores/toasts';
@@ -18,41 +17,26 @@ import { patchRecords } from '../../../sync/edits';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
 import { TYPE } from '../../../theme/tokens';
+import { dueDateQuestion, dueTimeQuestion } from '../due-questions';
 import { tick } from '../task-actions';
 import { uncheckAll } from '../task-edits';
 import { showAssigneeMenu, showListMenu } from '../task-menus';
 import { ProgressBar } from './ProgressBar';
 
-const DEFAULT_TIME = '09:00';
-
 function DueRows({ task }: { task: Shown<'task'> }): ReactNode {
   const workspace = useWorkspace();
-  const today = useToday();
   const due = dueParts(task);
-  const patch = (fields: Patch<'task'>): unknown => attempt(() => patchRecords(workspace, 'task', [task.id], fields));
   return (
     <>
-      <MomentRow
-        label="Due date"
-        mode="date"
-        value={due?.date ?? null}
-        onChange={(date) => patch(dueOn(date, due?.time ?? null))}
-        optional={{ startsAs: today, onClear: () => patch({ dueAt: null, allDay: false }) }}
-      />
+      <MomentRow {...dueDateQuestion(workspace, task)} />
       {due && (
         <>
-          <MomentRow
-            label="Time"
-            mode="time"
-            value={due.time}
-            onChange={(time) => patch(dueOn(due.date, time))}
-            optional={{ startsAs: DEFAULT_TIME, onClear: () => patch(dueOn(due.date, null)) }}
-          />
+          <MomentRow {...dueTimeQuestion(workspace, task, due.date)} />
           <SwitchRow
             icon="eye"
             title="Show on calendar"
             isOn={task.showOnCalendar}
-            onChange={(showOnCalendar) => patch({ showOnCalendar })}
+            onChange={(showOnCalendar) => attempt(() => patchRecords(workspace, 'task', [task.id], { showOnCalendar }))}
           />
         </>
       )}

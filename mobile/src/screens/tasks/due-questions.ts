@@ -1,0 +1,43 @@
+import { changedFields, dueOn, dueParts, type Due } from '@couples/domain';
+import type { MomentQuestion } from '../../stores/dialogs';
+import { patchRecords } from '../../sync/edits';
+import type { Shown } from '../../sync/view';
+import type { Workspace } from '../../sync/workspace';
+
+type Task = Shown<'task'>;
+
+/** Date and time share a field, so the half that was not asked for is read when the answer comes. */
+function dueNow({ view }: Workspace, task: Task): ReturnType<typeof dueParts> {
+  return dueParts(view.get('task', task.id) ?? task);
+}
+
+function setDue(workspace: Workspace, { id }: Task, due: Due): void {
+  const current = workspace.view.get('task', id);
+  if (current && changedFields(current, due).length === 0) return;
+  patchRecords(workspace, 'task', [id], due);
+}
+
+/** For a `MomentRow`, or for `showMomentChooser`. */
+export function dueDateQuestion(workspace: Workspace, task: Task): MomentQuestion {
+  return {
+    title: 'Due date',
+    mode: 'date',
+    value: dueParts(task)?.date ?? null,
+    onChoose: (date) => setDue(workspace, task, dueOn(date, dueNow(workspace, task)?.time ?? null)),
+    onClear: () => setDue(workspace, task, { dueAt: null, allDay: false }),
+  };
+}
+
+/** `date` serves if the task has lost its own by the time that the answer comes. */
+export function dueTimeQuestion(workspace: Workspace, task: Task, date: string): MomentQuestion {
+  return {
+    title: 'Time',
+    mode: 'time',
+    value: dueParts(task)?.time ?? null,
+    onChoose: (time) => setDue(workspace, task, dueOn(dueNow(workspace, task)?.date ?? date, time)),
+    onClear() {
+      const due = dueNow(workspace, task);
+      if (due) setDue(workspace, task, dueOn(due.date, null));
+    },
+  };
+}
