@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { expect, test } from './support/fixtures.ts';
+import { pickDate } from './support/forms.ts';
 import { importTown, IN_TOWN } from './support/places.ts';
 
 const DAY_MS = 86_400_000;
@@ -161,8 +162,7 @@ test('11. Coupon expiry: amber two days before, and grey after', async ({ newPho
   await ana.add('Add an item', 'Coffee');
   await ana.tap('Details of Coffee');
   await ana.field('Saving').fill('£1,50');
-  await ana.tap('Expiry date None');
-  await ana.field('Expiry date').fill('2027-03-12');
+  await pickDate(ana, 'Expiry date', '2027-03-12');
   await ana.tap('Back');
 
   const badge = ana.rows('item').getByTestId('coupon');
@@ -183,14 +183,14 @@ test('12. Birthday: it shows on 10 June of next year', async ({ phoneOf, home })
   await ana.tab('Calendar');
   await ana.tap('Add event');
   await ana.field('Title').fill('Ben’s birthday');
-  await ana.field('Date').fill(`${year}-06-10`);
+  await pickDate(ana, 'Date', `${year}-06-10`);
   await ana.role('switch', 'Repeat every year').click();
   await ana.tap('Save event');
 
   const ben = await phoneOf(home.b, { timezoneId: 'America/Los_Angeles' });
   await ben.tab('Calendar');
   await expect(ben.button('Next month')).toBeVisible();
-  for (let turn = 0; turn < 24 && !(await ben.role('heading', `June ${year + 1}`).isVisible()); turn++)
+  for (let turn = 0; turn < 24 && !(await ben.text(`June ${year + 1}`).isVisible()); turn++)
     await ben.tap('Next month');
   await ben.role('radio', new RegExp(`10 June ${year + 1}, 1 item`)).click();
   await expect(ben.button(/^Ben’s birthday/)).toBeVisible();

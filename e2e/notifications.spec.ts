@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
+import { pickDate, pickTime } from './support/forms.ts';
 
 test('a notification opens its record, and its toggle silences it', async ({ ben, home }) => {
   const alert = ben.page.getByRole('alert');
@@ -40,9 +41,9 @@ test('a reminder that Ana set shows for Ben at the right minute, following her e
   await ana.tab('Calendar');
   await ana.tap('Add event');
   await ana.field('Title').fill('Dentist');
-  await ana.field('Date').fill('2027-05-01');
+  await pickDate(ana, 'Date', '2027-05-01');
   await ana.role('switch', 'All day').click();
-  await ana.field('Start time').fill('10:00');
+  await pickTime(ana, 'Start time', '10:00');
   await ana.tap('Reminder None');
   await ana.choose('1 hour before');
   await ana.tap('Save event');

@@ -3,7 +3,7 @@ import { useAuthRequest } from 'expo-auth-session';
 import { App } from '../../src/App';
 import { useSession, writeAccount } from '../../src/session/session-store';
 import { server } from './fake-server';
-import { ANA, FakeSocket, GROCERIES, HOME, launch, openTab, press, settle, TO_DO } from './launch';
+import { ANA, FakeSocket, GROCERIES, HOME, launch, openTab, press, settle } from './launch';
 
 const queued = () =>
   useSession
