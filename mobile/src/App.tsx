@@ -15,6 +15,7 @@ import { watchDevice } from './services/connectivity';
 import { resumeSession } from './session/session-lifecycle';
 import { useSession } from './session/session-store';
 import { closeDialog } from './stores/dialogs';
+import { watchDrafts } from './stores/draft-watch';
 import { hideToast } from './stores/toasts';
 import { layout } from './theme/layout';
 import { PaletteContext } from './theme/theme';
@@ -65,6 +66,7 @@ export function App(): ReactNode {
   const { isLoading, account, workspace } = useSession();
   const [hasIcons, iconFailure] = useFonts(Feather.font);
   useEffect(run, []);
+  useEffect(() => (workspace ? watchDrafts(workspace) : undefined), [workspace]);
 
   return (
     <GestureHandlerRootView style={[layout.fill, { backgroundColor: PALETTES[scheme].page }]}>

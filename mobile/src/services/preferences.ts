@@ -2,6 +2,7 @@ import type { NoticeKind } from '@couples/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { upgradeDrafts, type StoredDraft } from './stored-drafts';
 
 export type NotificationTopic = 'tasks' | 'shopping' | 'wishes' | 'reminders';
 
@@ -21,8 +22,7 @@ interface Preferences {
   showsDone: boolean;
   chosenLists: { task?: string; shopping?: string };
   muted: NotificationTopic[];
-  /** Text that is typed but not yet submitted, by field. */
-  drafts: Record<string, string>;
+  drafts: Record<string, StoredDraft>;
 }
 
 const DEFAULTS: Preferences = {
@@ -34,10 +34,19 @@ const DEFAULTS: Preferences = {
   drafts: {},
 };
 
+/** Version 0 is release 0.1.0. */
+function migrate(stored: unknown, version: number): Preferences {
+  if (version > 0) return stored as Preferences;
+  const old = stored as Partial<Omit<Preferences, 'drafts'>> & { drafts?: Record<string, string> };
+  return { ...DEFAULTS, ...old, drafts: upgradeDrafts(old.drafts ?? {}, old.chosenLists ?? {}) };
+}
+
 /** What this phone remembers for its user, and shares with nobody. */
 export const usePreferences = create<Preferences>()(
   persist(() => DEFAULTS, {
     name: 'v1/preferences',
+    version: 1,
+    migrate,
     skipHydration: true,
     storage: createJSONStorage(() => ({
       getItem: (name) => AsyncStorage.getItem(name),
@@ -68,9 +77,4 @@ export function setMuted(topic: NotificationTopic, isMuted: boolean): void {
   usePreferences.setState(({ muted }) => ({
     muted: [...muted.filter((other) => other !== topic), ...(isMuted ? [topic] : [])],
   }));
-}
-
-export function keepDraft(key: string, text: string | undefined): void {
-  const { [key]: old, ...others } = usePreferences.getState().drafts;
-  if (old !== (text || undefined)) usePreferences.setState({ drafts: text ? { ...others, [key]: text } : others });
 }

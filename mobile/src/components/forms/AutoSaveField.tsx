@@ -1,36 +1,47 @@
-import { ENTITY_RULES, parseOrRefuse } from '@couples/domain';
+import { asOneLine, type WritableEntity } from '@couples/domain';
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import type { z } from 'zod';
-import { useAutoSave, type AutoSaveOptions } from '../../hooks/useAutoSave';
+import { useAutoSave } from '../../hooks/useAutoSave';
 import { useSubmitOnReturn } from '../../services/web-quirks';
 import { Field, type InputProps } from './Field';
 
-interface Props extends Omit<InputProps, 'value' | 'problem' | 'ref'>, Omit<AutoSaveOptions, 'read'> {
-  /** Turns text into the field's value, if it is not the text itself. */
-  parse?: (text: string) => unknown;
+interface Props extends Omit<InputProps, 'value' | 'problem' | 'ref'> {
+  record: { entity: WritableEntity; id: string };
+  name: string;
   hidesLabel?: boolean;
-  /** Wraps like a note, but Return finishes it. */
+  /** Wraps like a note, but is one line: Return finishes it. */
   isWrappingLine?: boolean;
   onDone?: () => void;
 }
 
-/** A record's field, checked by the record's own schema and saved as it is typed. */
-export function AutoSaveField({ record, name, value, parse, isWrappingLine, onDone, ...input }: Props): ReactNode {
-  const schema = ENTITY_RULES[record.entity].patchFields.shape[name] as z.ZodType;
-  const read = (text: string): unknown => parseOrRefuse(schema, parse ? parse(text) : text);
-  const { onBlur, ...saving } = useAutoSave({ record, name, value, read });
+/** A record's field, checked by the record's own schema and saved without a button. */
+export function AutoSaveField({ record, name, isWrappingLine, onDone, ...input }: Props): ReactNode {
+  const isNote = input.multiline === true;
+  const { text, problem, status, type, leave } = useAutoSave(record, name, isNote);
   const field = useRef<TextInput>(null);
   const finishOnReturn = useSubmitOnReturn(() => field.current?.blur());
+  // In a browser, reaching for Revert leaves the field, which would save any text that can be saved.
+  const revert = problem ? status.revert : undefined;
+  const setAside = status.setAside?.map((draft) => ({
+    ...draft,
+    recover() {
+      draft.recover();
+      field.current?.focus();
+    },
+  }));
   return (
     <Field
       ref={field}
+      returnKeyType={isNote ? undefined : 'done'}
       {...input}
-      {...saving}
-      {...(isWrappingLine && { multiline: true, returnKeyType: 'done', ...finishOnReturn })}
+      {...(isWrappingLine && { multiline: true, ...finishOnReturn })}
+      value={text}
+      problem={problem}
+      status={{ ...status, revert, setAside }}
+      onChangeText={(typed) => type(isNote ? typed : asOneLine(typed))}
       onBlur={() => {
-        onBlur();
-        if (!saving.problem) onDone?.();
+        leave();
+        onDone?.();
       }}
     />
   );

@@ -1,10 +1,13 @@
-import type { ReactNode, Ref } from 'react';
+import { use, useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import type { DraftStatus } from '../../hooks/useDraftText';
 import { GROWING_INPUT_STYLE } from '../../services/web-quirks';
 import { layout } from '../../theme/layout';
 import { themedStyles, useColors } from '../../theme/theme';
 import { RADIUS, SIZE, SPACE, TYPE } from '../../theme/tokens';
-import { Label, Problem } from '../basics/Label';
+import { Label } from '../basics/Label';
+import { ScrollToContext } from '../layout/FormScroll';
+import { DraftNotes } from './DraftNotes';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -43,32 +46,29 @@ export function Input({ label, problem, style, ...input }: InputProps): ReactNod
   );
 }
 
-export function FieldFrame({
-  label,
-  problem,
-  children,
-}: {
-  label?: string;
-  problem?: string;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <View style={layout.tight}>
-      {label ? (
-        <Label kind="meta" aria-hidden>
-          {label}
-        </Label>
-      ) : null}
-      {children}
-      <Problem>{problem}</Problem>
-    </View>
-  );
+interface FieldProps extends InputProps {
+  hidesLabel?: boolean;
+  status?: DraftStatus;
+  /** Each time that it rises, the form scrolls to this field's message. */
+  failedSaves?: number;
 }
 
-export function Field({ hidesLabel = false, ...input }: InputProps & { hidesLabel?: boolean }): ReactNode {
+export function Field({ hidesLabel = false, status, failedSaves = 0, ...input }: FieldProps): ReactNode {
+  const frame = useRef<View>(null);
+  const scrollTo = use(ScrollToContext);
+  useEffect(() => {
+    if (failedSaves > 0 && frame.current) scrollTo?.(frame.current);
+  }, [failedSaves, scrollTo]);
+
   return (
-    <FieldFrame label={hidesLabel ? undefined : input.label} problem={input.problem}>
+    <View ref={frame} collapsable={false} style={layout.tight}>
+      {!hidesLabel && (
+        <Label kind="meta" aria-hidden>
+          {input.label}
+        </Label>
+      )}
       <Input {...input} />
-    </FieldFrame>
+      <DraftNotes problem={input.problem} {...status} />
+    </View>
   );
 }

@@ -1,20 +1,19 @@
-import { Refusal, stepsFromText } from '@couples/domain';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
-import { keepDraft, usePreferences } from '../../services/preferences';
+import { useQuickAdd, type QuickAddOptions } from '../../hooks/useQuickAdd';
+import { useView } from '../../hooks/useWorkspace';
 import { useSubmitOnReturn } from '../../services/web-quirks';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { RADIUS, SIZE } from '../../theme/tokens';
-import { IconButton } from '../basics/Button';
-import { FieldFrame, Input } from './Field';
+import { Button, IconButton } from '../basics/Button';
+import { Label, Problem } from '../basics/Label';
+import { Input } from './Field';
 
-interface Props {
+interface Props extends QuickAddOptions {
   label: string;
-  /** Where unsubmitted text is kept, so that it outlives the screen and the app. */
-  draftKey: string;
-  /** Adds all of the lines, or throws a Refusal. */
-  onAdd: (lines: string[]) => void;
+  /** Shown while there is text. */
+  hint?: string;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -23,45 +22,25 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** Return adds and keeps the cursor. The field is multi-line so that a paste keeps its lines, and adds each. */
-export function QuickAdd({ label, draftKey, onAdd }: Props): ReactNode {
+export function QuickAdd({ label, hint, ...options }: Props): ReactNode {
   const styles = useStyles();
-  const text = usePreferences(({ drafts }) => drafts[draftKey] ?? '');
-  const [problem, setProblem] = useState<string>();
+  const { place } = options;
+  const { text, problem, warning, type, submit, submitAnyway, leave } = useQuickAdd(options);
+  const isPrivate = useView((view) => place !== undefined && view.isPrivate(place.id));
   const input = useRef<TextInput>(null);
-
-  function add(typed: string): void {
-    try {
-      if (typed.trim() !== '') onAdd(/[\r\n]/.test(typed) ? stepsFromText(typed) : [typed]);
-      keepDraft(draftKey, '');
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      keepDraft(draftKey, typed);
-      setProblem(error.message);
-    }
-  }
-
-  function change(typed: string): void {
-    setProblem(undefined);
-    // A paste that was refused stays put while it is being corrected.
-    const isNewPaste = stepsFromText(typed).length > 1 && stepsFromText(text).length <= 1;
-    if (isNewPaste) add(typed);
-    else keepDraft(draftKey, typed);
-  }
-
-  // Read at the moment of submitting, since a fast Return can come before the last letter has rendered.
-  const submit = (): void => add(usePreferences.getState().drafts[draftKey] ?? '');
   const submitOnReturn = useSubmitOnReturn(submit);
 
   return (
-    <FieldFrame problem={problem}>
+    <View style={layout.tight}>
       <View style={layout.row}>
         <Input
           ref={input}
           label={label}
           placeholder={label}
           value={text}
-          problem={problem}
-          onChangeText={change}
+          problem={warning ?? problem}
+          onChangeText={type}
+          onBlur={leave}
           multiline
           returnKeyType="done"
           {...submitOnReturn}
@@ -78,6 +57,20 @@ export function QuickAdd({ label, draftKey, onAdd }: Props): ReactNode {
           }}
         />
       </View>
-    </FieldFrame>
+      <Problem>{warning ?? problem}</Problem>
+      {warning && place ? (
+        <Button
+          kind="plain"
+          icon={isPrivate ? 'lock' : 'users'}
+          label={`Add to “${place.name}” (${isPrivate ? 'private' : 'shared'})`}
+          onPress={submitAnyway}
+        />
+      ) : null}
+      {hint && text !== '' ? (
+        <Label kind="meta" aria-live="polite">
+          {hint}
+        </Label>
+      ) : null}
+    </View>
   );
 }

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useLists } from '../../hooks/useLists';
-import { chooseList } from '../../services/preferences';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
@@ -28,7 +27,7 @@ const useStyles = themedStyles((colors) => ({
 /** Says which list the quick add under it adds to, when there is more than one. */
 export function ListChooser({ kind }: { kind: ListKind }): ReactNode {
   const styles = useStyles();
-  const { lists, chosen } = useLists(kind);
+  const { lists, chosen, choose } = useLists(kind);
   if (lists.length < 2) return null;
   return (
     <ScrollView
@@ -45,7 +44,7 @@ export function ListChooser({ kind }: { kind: ListKind }): ReactNode {
             key={list.id}
             role="radio"
             aria-checked={list === chosen}
-            onPress={() => chooseList(kind, list.id)}
+            onPress={() => choose(list.id)}
             style={[layout.row, styles.chip, list === chosen && styles.chosen]}
           >
             {!list.shared && <Icon name="lock" tone={tone} size={SIZE.smallIcon} label="Private" />}

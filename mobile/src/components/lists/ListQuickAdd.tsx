@@ -1,8 +1,10 @@
-import type { ListKind } from '@couples/domain';
-import type { ReactNode } from 'react';
+import { Refusal, type ListKind } from '@couples/domain';
+import { useEffect, type ReactNode } from 'react';
 import { useLists } from '../../hooks/useLists';
 import type { Reveal } from '../../hooks/useReveal';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { useSyncState, useWorkspace } from '../../hooks/useWorkspace';
+import { chooseList } from '../../services/preferences';
+import { allDrafts, textOf, useDrafts } from '../../stores/drafts';
 import { showToast } from '../../stores/toasts';
 import type { Glance } from '../../sync/glance';
 import type { Workspace } from '../../sync/workspace';
@@ -20,14 +22,28 @@ interface Props {
 /** A tab's footer: which list to add to, and the field that adds to it. */
 export function ListQuickAdd({ kind, label, add, reveal }: Props): ReactNode {
   const workspace = useWorkspace();
-  const { chosen: list } = useLists(kind);
-  if (!list) return <ListChooser kind={kind} />;
-  const onAdd = (lines: string[]): void =>
-    reveal(add(workspace, list.id, lines).at(-1), () => showToast(`Added to “${list.name}”`));
+  const { chosen: list, choose } = useLists(kind);
+  const isWhole = useSyncState((state) => state.isWhole);
+  const hasText = useDrafts((drafts) => textOf(drafts[kind]) !== '');
+
+  // The list on show becomes the choice, so that one which arrives or returns later cannot take its place.
+  const shownId = isWhole ? list?.id : undefined;
+  useEffect(() => {
+    if (!shownId) return;
+    // Text from release 0.1.0 may have no list yet, and takes this one.
+    if (allDrafts()[kind]?.target) chooseList(kind, shownId);
+    else choose(shownId);
+  }, [kind, shownId, choose]);
+
+  function onAdd(lines: string[], glance: Glance | undefined): void {
+    if (!list) throw new Refusal(409, 'Make a list first');
+    reveal(add(workspace, list.id, lines, glance).at(-1), () => showToast(`Added to “${list.name}”`));
+  }
+
   return (
     <>
       <ListChooser kind={kind} />
-      <QuickAdd label={label} draftKey={kind} onAdd={onAdd} />
+      {(list || hasText) && <QuickAdd label={label} draftKey={kind} place={list} onAdd={onAdd} />}
     </>
   );
 }

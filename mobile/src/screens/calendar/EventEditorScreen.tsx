@@ -1,4 +1,4 @@
-import { eventFields, minutesAfter, parseOrRefuse, type Reminder } from '@couples/domain';
+import { minutesAfter, type Fields, type Reminder } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../components/basics/Button';
 import { MomentRow } from '../../components/dates/MomentRow';
@@ -8,7 +8,6 @@ import { SwitchRow } from '../../components/forms/SwitchRow';
 import { Card, CardRow } from '../../components/layout/Card';
 import { FormScroll } from '../../components/layout/FormScroll';
 import { StackScreen } from '../../components/layout/Screen';
-import { useForm } from '../../hooks/useForm';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { showMenu } from '../../stores/dialogs';
@@ -21,27 +20,26 @@ const REMINDERS: Record<Reminder, string> = {
   day: '1 day before',
 };
 
+type EventValues = Pick<Fields<'event'>, 'title' | 'date' | 'startTime' | 'endTime' | 'repeatYearly' | 'reminder'>;
+
+function blankEvent(date: string): EventValues {
+  return { title: '', date, startTime: null, endTime: null, repeatYearly: false, reminder: 'none' };
+}
+
 export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEditor'>): ReactNode {
-  const { opened, ...record } = useRecordForm('event', 'id' in params ? params.id : undefined);
-  const form = useForm({
-    title: opened?.title ?? '',
-    date: opened?.date ?? ('date' in params ? params.date : ''),
-    startTime: opened?.startTime ?? null,
-    endTime: opened?.endTime ?? null,
-    repeatYearly: opened?.repeatYearly ?? false,
-    reminder: opened?.reminder ?? 'none',
-  });
-  const { title, date, startTime, endTime, repeatYearly, reminder } = form.values;
-  if ('id' in params && !opened) return <GoneScreen title="Event" />;
+  const id = 'id' in params ? params.id : undefined;
+  const form = useRecordForm('event', id, blankEvent('date' in params ? params.date : ''));
+  const event = form.record;
+  const { date, startTime, endTime, repeatYearly, reminder } = form.values;
+  if (form.isGone) return <GoneScreen title="Event" />;
 
   function save(): void {
-    const typed = form.read({ title: () => parseOrRefuse(eventFields.shape.title, title) });
-    if (typed && record.save({ ...form.values, ...typed }, ['startTime', 'endTime'])) form.close();
+    form.save({ without: startTime === null ? ['endTime'] : [] });
   }
 
-  function remove(): void {
-    form.close();
-    record.remove(`Deleted “${opened?.title}”`);
+  function setAllDay(isAllDay: boolean): void {
+    form.set({ startTime: isAllDay ? null : (event?.startTime ?? DEFAULT_START) });
+    form.revert('endTime');
   }
 
   function chooseReminder(): void {
@@ -58,20 +56,19 @@ export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEdito
 
   return (
     <StackScreen
-      title={opened ? 'Event' : 'New event'}
-      actions={opened && <IconButton icon="trash-2" label="Delete event" onPress={remove} />}
+      title={event ? 'Event' : 'New event'}
+      actions={
+        event && (
+          <IconButton icon="trash-2" label="Delete event" onPress={() => form.remove(`Deleted “${event.title}”`)} />
+        )
+      }
       footer={<Button label="Save event" onPress={save} />}
     >
       <FormScroll>
-        <Field label="Title" autoFocus={!opened} returnKeyType="done" {...form.bind('title')} />
+        <Field label="Title" autoFocus={!event} returnKeyType="done" {...form.bind('title')} />
         <Card>
           <MomentRow title="Date" mode="date" value={date} onChoose={(value) => form.set({ date: value })} />
-          <SwitchRow
-            icon="sun"
-            title="All day"
-            isOn={startTime === null}
-            onChange={(isAllDay) => form.set({ startTime: isAllDay ? null : DEFAULT_START, endTime: null })}
-          />
+          <SwitchRow icon="sun" title="All day" isOn={startTime === null} onChange={setAllDay} />
           {startTime !== null && (
             <>
               <MomentRow

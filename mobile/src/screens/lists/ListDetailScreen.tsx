@@ -57,7 +57,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
   return (
     <StackScreen title="List">
       <FormScroll>
-        <AutoSaveField record={list} name="name" label="List name" value={list.name} returnKeyType="done" />
+        <AutoSaveField record={list} name="name" label="List name" />
         <Card>
           {list.ownerId === workspace.identity.userId ? (
             <SharingSwitch isShared={list.shared} onChange={(shared) => askToSetSharing(workspace, list, shared)} />

@@ -1,4 +1,4 @@
-import { listFields, parseOrRefuse } from '@couples/domain';
+import type { Fields } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/basics/Button';
 import { Field } from '../../components/forms/Field';
@@ -6,25 +6,21 @@ import { Segments } from '../../components/forms/Segments';
 import { Card } from '../../components/layout/Card';
 import { FormScroll } from '../../components/layout/FormScroll';
 import { StackScreen } from '../../components/layout/Screen';
-import { useForm } from '../../hooks/useForm';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { chooseList } from '../../services/preferences';
-import { attempt } from '../../stores/toasts';
-import { createRecord } from '../../sync/edits';
+import { allDrafts, textOf } from '../../stores/drafts';
 import { SharingSwitch } from './SharingSwitch';
 
 export function NewListScreen({ route }: ScreenProps<'NewList'>): ReactNode {
-  const workspace = useWorkspace();
-  const form = useForm({ name: '', kind: route.params.kind, shared: true });
-  const { name, kind, shared } = form.values;
+  const blank: Pick<Fields<'list'>, 'name' | 'kind' | 'shared'> = { name: '', kind: route.params.kind, shared: true };
+  const form = useRecordForm('list', undefined, blank);
+  const { kind, shared } = form.values;
 
   function create(): void {
-    const typed = form.read({ name: () => parseOrRefuse(listFields.shape.name, name) });
-    const id = typed && attempt(() => createRecord(workspace, 'list', { ...typed, kind, shared }));
-    if (!id) return;
-    chooseList(kind, id);
-    form.close();
+    const id = form.save();
+    // Text that is waiting in the tab's quick add keeps the tab on its own list.
+    if (id && textOf(allDrafts()[kind]) === '') chooseList(kind, id);
   }
 
   return (

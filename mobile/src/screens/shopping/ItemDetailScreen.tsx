@@ -1,4 +1,3 @@
-import { parseAmount } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/basics/Button';
 import { MomentRow } from '../../components/dates/MomentRow';
@@ -11,24 +10,23 @@ import { StackScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useRecord, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
-import { amountText, REGION } from '../../services/region';
-import { attempt, attemptWithUndo } from '../../stores/toasts';
+import { shelveDrafts } from '../../stores/draft-watch';
+import { attemptWithUndo } from '../../stores/toasts';
 import { deleteRecords, patchRecords } from '../../sync/edits';
 import { CouponBadge } from './components/CouponBadge';
-
-const textOrNull = (text: string): string | null => text.trim() || null;
-const savingOrNull = (text: string): number | null =>
-  text.trim() ? parseAmount(text, REGION.decimalMark, 'Saving') : null;
 
 export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>): ReactNode {
   const workspace = useWorkspace();
   const item = useRecord('shoppingItem', route.params.id);
   if (!item) return <GoneScreen title="Item" canBePrivate />;
 
-  const setExpiry = (couponExpires: string | null): unknown =>
-    attempt(() => patchRecords(workspace, 'shoppingItem', [item.id], { couponExpires }));
+  const setExpiry = (couponExpires: string | null): void => {
+    if (workspace.view.get('shoppingItem', item.id)?.couponExpires === couponExpires) return;
+    patchRecords(workspace, 'shoppingItem', [item.id], { couponExpires });
+  };
 
   const remove = (): void => {
+    shelveDrafts(workspace, item.id);
     navigation.goBack();
     attemptWithUndo(`Deleted “${item.name}”`, () => deleteRecords(workspace, 'shoppingItem', [item.id]));
   };
@@ -36,9 +34,9 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
   return (
     <StackScreen title="Item" actions={<SyncMarks of={item} />}>
       <FormScroll>
-        <AutoSaveField record={item} name="name" label="Name" value={item.name} isWrappingLine />
-        <AutoSaveField record={item} name="quantity" label="Quantity" value={item.quantity} />
-        <AutoSaveField record={item} name="note" label="Note" value={item.note} multiline />
+        <AutoSaveField record={item} name="name" label="Name" isWrappingLine />
+        <AutoSaveField record={item} name="quantity" label="Quantity" />
+        <AutoSaveField record={item} name="note" label="Note" multiline />
         <SectionHeading title="Coupon">
           <CouponBadge item={item} />
         </SectionHeading>
@@ -46,16 +44,14 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
           record={item}
           name="couponText"
           label="Coupon description"
-          value={item.couponText ?? ''}
-          parse={textOrNull}
+
           isWrappingLine
         />
         <AutoSaveField
           record={item}
           name="couponSaving"
           label="Saving"
-          value={amountText(item.couponSaving)}
-          parse={savingOrNull}
+
           inputMode="decimal"
         />
         <Card>

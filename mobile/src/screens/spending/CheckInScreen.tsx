@@ -1,23 +1,22 @@
-import { UNNAMED_PLACE, type Place } from '@couples/domain';
+import { UNNAMED_PLACE, type Edits, type Place } from '@couples/domain';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { Field } from '../../components/forms/Field';
 import { FormScroll } from '../../components/layout/FormScroll';
 import { StackScreen } from '../../components/layout/Screen';
-import { useForm } from '../../hooks/useForm';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { REGION } from '../../services/region';
 import { attempt } from '../../stores/toasts';
-import { createRecord, patchRecords } from '../../sync/edits';
+import { patchRecords } from '../../sync/edits';
 import { TYPE } from '../../theme/tokens';
-import { readCheckIn } from './check-in-form';
 import { NearbyPlaces } from './components/NearbyPlaces';
 import { useSurroundings } from './hooks/useSurroundings';
 
 export function CheckInScreen(): ReactNode {
   const workspace = useWorkspace();
-  const form = useForm({ amount: '', venueName: '', note: '' });
+  const form = useRecordForm('checkIn', undefined, { amount: '', note: '', venueName: '' });
   const surroundings = useSurroundings();
   const [lastPicked, setPicked] = useState<Place>();
   const picked = lastPicked?.name === form.values.venueName ? lastPicked : undefined;
@@ -36,24 +35,28 @@ export function CheckInScreen(): ReactNode {
     if (form.values.amount === '') amountField.current?.focus();
   }
 
-  function save(): void {
-    const typed = readCheckIn(form);
-    if (!typed) return void (form.values.amount.trim() === '' && amountField.current?.focus());
-    const { here, locating } = surroundings;
-    const where = picked
-      ? { venueId: picked.venueId, lat: picked.lat, lon: picked.lon }
-      : typeof here === 'object' && here;
-    const id = attempt(() => createRecord(workspace, 'checkIn', { ...typed, ...where, currency: REGION.currency }));
-    if (!id) return;
-    // Saving never waits for a fix. One that comes afterwards adds the pin.
-    if (!here)
-      void locating.then(
-        (found) => typeof found === 'object' && attempt(() => patchRecords(workspace, 'checkIn', [id], found)),
-      );
-    form.close();
+  function position(): Edits<'checkIn'> {
+    if (picked) return { venueId: picked.venueId, lat: picked.lat, lon: picked.lon };
+    return typeof surroundings.here === 'object' ? surroundings.here : {};
   }
 
-  const onFocus = (): void => void (hasStartedTyping.current = true);
+  async function addPinWhenFound(id: string): Promise<void> {
+    const found = await surroundings.locating;
+    const isStillThere = workspace.view.get('checkIn', id) !== undefined;
+    if (typeof found === 'object' && isStillThere) attempt(() => patchRecords(workspace, 'checkIn', [id], found));
+  }
+
+  function save(): void {
+    if (form.values.amount.trim() === '') amountField.current?.focus();
+    const id = form.save({ along: () => ({ ...position(), currency: REGION.currency }) });
+    // Saving never waits for a fix.
+    if (id && !surroundings.here) void addPinWhenFound(id);
+  }
+
+  function onFocus(): void {
+    hasStartedTyping.current = true;
+  }
+
   return (
     <StackScreen title="Check in" footer={<Button label="Save check-in" onPress={save} />}>
       <FormScroll>

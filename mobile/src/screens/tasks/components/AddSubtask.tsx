@@ -1,20 +1,32 @@
 import type { ReactNode } from 'react';
 import { QuickAdd } from '../../../components/forms/QuickAdd';
-import { useWorkspace } from '../../../hooks/useWorkspace';
+import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
+import { draftKey } from '../../../stores/drafts';
+import type { Glance } from '../../../sync/glance';
 import { addTasks, under } from '../task-edits';
 
-export function AddSubtask({
-  parentId,
-  onAdded,
-}: {
+interface Props {
   parentId: string;
   onAdded?: (id: string | undefined) => void;
-}): ReactNode {
+}
+
+export function AddSubtask({ parentId, onAdded }: Props): ReactNode {
   const workspace = useWorkspace();
-  function add(titles: string[]): void {
-    const parent = workspace.view.get('task', parentId);
-    const ids = parent ? addTasks(workspace, under(parent), titles) : [];
+  const parent = useRecord('task', parentId);
+  if (!parent) return null;
+
+  const add = (titles: string[], glance: Glance | undefined): void => {
+    const ids = addTasks(workspace, under(parent), titles, glance);
     onAdded?.(ids.at(-1));
-  }
-  return <QuickAdd label="Add a subtask" draftKey={`${parentId}/subtask`} onAdd={add} />;
+  };
+
+  return (
+    <QuickAdd
+      label="Add a subtask"
+      draftKey={draftKey(parentId, 'subtask')}
+      place={{ entity: 'task', id: parentId, name: parent.title }}
+      hint={parent.status === 'done' ? 'This task is done. Adding a subtask reopens it.' : undefined}
+      onAdd={add}
+    />
+  );
 }

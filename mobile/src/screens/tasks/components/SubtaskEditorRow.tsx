@@ -7,6 +7,7 @@ import { Touchable } from '../../../components/basics/Touchable';
 import { SyncMarks } from '../../../components/feedback/SyncMarks';
 import { AutoSaveField } from '../../../components/forms/AutoSaveField';
 import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
+import { draftKey, useDrafts } from '../../../stores/drafts';
 import { layout } from '../../../theme/layout';
 import { SIZE, SPACE } from '../../../theme/tokens';
 import { showAssigneeMenu } from '../task-menus';
@@ -23,20 +24,21 @@ export const SubtaskEditorRow = memo(function SubtaskEditorRow({ id }: { id: str
   const task = useRecord('task', id);
   const assignee = useRecord('member', task?.assigneeId)?.displayName;
   const [isRenaming, setRenaming] = useState(false);
+  const hasDraft = useDrafts((drafts) => Object.keys(drafts).some((key) => key.startsWith(draftKey(id, 'title'))));
   if (!task) return null;
   return (
     <View style={layout.listRow}>
       <TaskShell task={task}>
-        {isRenaming ? (
+        {isRenaming || hasDraft ? (
           <View style={[layout.grow, styles.renaming]}>
             <AutoSaveField
               record={task}
               name="title"
               label="Subtask title"
-              value={task.title}
               hidesLabel
               isWrappingLine
-              autoFocus
+              autoFocus={isRenaming}
+              onFocus={() => setRenaming(true)}
               style={styles.input}
               onDone={() => setRenaming(false)}
             />

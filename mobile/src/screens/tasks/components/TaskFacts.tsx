@@ -106,7 +106,7 @@ export function TaskFacts({ id }: { id: string }): ReactNode {
             record={task}
             name="title"
             label="Title"
-            value={task.title}
+
             hidesLabel
             isWrappingLine
             style={TYPE.title}
@@ -118,7 +118,7 @@ export function TaskFacts({ id }: { id: string }): ReactNode {
         name="note"
         label="Note"
         placeholder="Add a note"
-        value={task.note}
+
         hidesLabel
         multiline
       />
