@@ -1,3 +1,4 @@
+import { tapQuickly } from './support/fingers.ts';
 import { expect, test as base } from './support/fixtures.ts';
 import { pickDate, pickTime } from './support/forms.ts';
 import { centreOf, type Phone } from './support/phone.ts';
@@ -9,10 +10,9 @@ const test = base.extend<{ paint: string }>({
   ],
 });
 
-async function tapQuickly(phone: Phone, name: string, times: number) {
+async function tapTimes(phone: Phone, name: string, times: number) {
   await phone.button(name).click({ trial: true });
-  const { x, y } = await centreOf(phone.button(name));
-  for (let tap = 0; tap < times; tap++) await phone.page.touchscreen.tap(x, y);
+  await tapQuickly(phone.page, ...Array(times).fill(await centreOf(phone.button(name))));
 }
 
 test('opening the chooser saves nothing, and its shortcuts and None do', async ({ newPhone, home }) => {
@@ -87,17 +87,17 @@ test('every quick tap on an arrow or a stepper counts', async ({ newPhone, home 
   await ana.page.clock.install({ time: new Date('2027-01-10T12:00Z') });
   await ana.open();
   await ana.tab('Calendar');
-  await tapQuickly(ana, 'Next month', 5);
+  await tapTimes(ana, 'Next month', 5);
   await expect(ana.text('June 2027')).toBeVisible();
 
   await ana.tab('Tasks');
   await ana.tap('Paint');
   await ana.tap('Due date None');
   // These months have four, five and six weeks.
-  await tapQuickly(ana, 'Next month', 5);
+  await tapTimes(ana, 'Next month', 5);
   await ana.role('radio', / 10 June 2027/).click();
   await ana.tap('Time None');
-  await tapQuickly(ana, 'A minute earlier', 3);
+  await tapTimes(ana, 'A minute earlier', 3);
   await ana.choose('Set time');
   await expect(ana.button('Time 08:57')).toBeVisible();
 });
