@@ -79,7 +79,13 @@ export function MonthGrid({ chosen, countOn, action, keepsHeight, onShow, onChoo
           onPress={() => setPage(next)}
           style={[layout.row, layout.grow, styles.title]}
         >
-          <Label kind="title" numberOfLines={1} adjustsFontSizeToFit aria-live="polite" style={layout.shrink}>
+          <Label
+            kind="title"
+            numberOfLines={keepsHeight ? 1 : 2}
+            adjustsFontSizeToFit
+            aria-live="polite"
+            style={layout.shrink}
+          >
             {title}
           </Label>
           <Icon name={page === 'years' ? 'chevron-up' : 'chevron-down'} tone="action" />

@@ -32,6 +32,16 @@ export function QuickAdd({ label, hint, ...options }: Props): ReactNode {
 
   return (
     <View style={layout.tight}>
+      {/* Above the field, so that this button never takes the place of Add under a finger. */}
+      <Problem>{warning}</Problem>
+      {warning && place ? (
+        <Button
+          kind="plain"
+          icon={isPrivate ? 'lock' : 'users'}
+          label={`Add to “${place.name}” (${isPrivate ? 'private' : 'shared'})`}
+          onPress={submitAnyway}
+        />
+      ) : null}
       <View style={layout.row}>
         <Input
           ref={input}
@@ -57,15 +67,7 @@ export function QuickAdd({ label, hint, ...options }: Props): ReactNode {
           }}
         />
       </View>
-      <Problem>{warning ?? problem}</Problem>
-      {warning && place ? (
-        <Button
-          kind="plain"
-          icon={isPrivate ? 'lock' : 'users'}
-          label={`Add to “${place.name}” (${isPrivate ? 'private' : 'shared'})`}
-          onPress={submitAnyway}
-        />
-      ) : null}
+      <Problem>{problem}</Problem>
       {hint && text !== '' ? (
         <Label kind="meta" aria-live="polite">
           {hint}
