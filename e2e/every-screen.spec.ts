@@ -147,6 +147,13 @@ for (const { width, colorScheme, textScale } of SETTINGS) {
     await phone.tab('Calendar');
     await visit('calendar');
     await visit('event', /^Event/);
+    await phone.tap(/^Event/);
+    for (const row of ['Date', 'End time']) {
+      await phone.tap(new RegExp(`^${row}`));
+      await visit(`${row.toLowerCase()} chooser`);
+      await phone.choose('Cancel');
+    }
+    await phone.tap('Back');
     await phone.tab('Shopping');
     await phone.setOffline(true);
     await phone.add('Add an item', LONG);
