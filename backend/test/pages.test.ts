@@ -38,7 +38,7 @@ it('describes the API with its fields', async () => {
     expect.arrayContaining(['h', 'Idempotency-Key']),
   );
   expect(Object.keys(body.paths)).toEqual(
-    expect.arrayContaining(['/auth/session', '/venues/nearby', '/households/{h}/wishes/{id}/{step}']),
+    expect.arrayContaining(['/auth/session', '/venues/nearby', '/households/{h}/wishes/{id}/claim']),
   );
 });
 

@@ -18,6 +18,8 @@ export const LIMITS = {
   listsPerHousehold: 200,
   subtasksPerTask: 200,
   idsPerWrite: 500,
+  keptTextsPerRecord: 20,
+  deletedPerPage: 100,
   changesPerPage: 1000,
   amount: 100_000,
   wishPoints: 100,

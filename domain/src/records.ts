@@ -1,11 +1,30 @@
+import isEqual from 'fast-deep-equal';
+import { v5 } from 'uuid';
+
 export type ListKind = 'task' | 'shopping';
 export type WishStatus = 'open' | 'claimed' | 'fulfilled' | 'confirmed';
 export type Reminder = 'none' | 'atTime' | 'hour' | 'day';
 
-/** The fields of each synced entity. Instants are milliseconds since 1970 and dates are `YYYY-MM-DD`. */
-export interface EntityFields {
+/** What someone typed, and lost to an edit made without seeing it. It stays until someone deals with it. */
+export interface KeptText {
+  field: string;
+  value: string | number;
+  by: string;
+  phone?: string;
+  typedAt: number;
+  /** Its place in the feed. With `field`, it tells one kept text from another. */
+  keptAt: number;
+}
+
+/** The entities that only the server writes. */
+interface ServerFields {
   household: { name: string; memberIds: string[]; inviteCode: string; inviteExpiresAt: number; createdAt: number };
   member: { displayName: string; active: boolean };
+  pointsEntry: { userId: string; wishId: string; points: number; createdAt: number };
+}
+
+/** The entities that people edit. Instants are milliseconds since 1970 and dates are `YYYY-MM-DD`. */
+interface WritableFields {
   list: { kind: ListKind; name: string; shared: boolean; ownerId: string; order: number; createdAt: number };
   task: {
     listId: string;
@@ -25,6 +44,7 @@ export interface EntityFields {
   };
   shoppingItem: {
     listId: string;
+    order: number;
     name: string;
     quantity: string;
     note: string;
@@ -59,7 +79,6 @@ export interface EntityFields {
     confirmedAt: number | null;
     createdAt: number;
   };
-  pointsEntry: { userId: string; wishId: string; points: number; createdAt: number };
   event: {
     title: string;
     date: string;
@@ -72,11 +91,34 @@ export interface EntityFields {
   };
 }
 
+export type WritableEntity = keyof WritableFields;
+type EntityFields = ServerFields & { [E in WritableEntity]: WritableFields[E] & { keptTexts: readonly KeptText[] } };
+
 export type EntityName = keyof EntityFields;
 export type Fields<E extends EntityName> = EntityFields[E];
+export type Edits<E extends EntityName> = Partial<Fields<E>>;
+
+/** What a phone works out for a record, beyond its fields. */
+export type Derived<E extends EntityName> = E extends 'task' ? { done: number; total: number } : unknown;
 
 /** A record as people see it: its fields beside its id. */
 export type WithId<E extends EntityName> = Fields<E> & { id: string };
+
+/** One write's part in a record's past. It tells later writes what they had not seen, and lets Undo be exact. */
+export interface HistoryEntry {
+  by: string;
+  phone?: string;
+  key?: string;
+  stamp: number;
+  /** Its place in the feed, once it has one. */
+  at?: number;
+  /** For an Undo: the place of the write that it took back. */
+  undid?: number;
+  /** What it changed: the values and stamps from before. */
+  replaced: Record<string, { value: unknown; stamp?: number }>;
+  /** What it asked for in vain, since that was so already or a later write had won; with the stamps from before. */
+  wanted?: Record<string, { value: unknown; stamp?: number }>;
+}
 
 /** A record as the write rules see it. Never changed in place. */
 export interface Stored<E extends EntityName = EntityName> {
@@ -85,6 +127,8 @@ export interface Stored<E extends EntityName = EntityName> {
   fields: Fields<E>;
   /** When each field was last written. A phone has none, so its own edits always show. */
   stamps: Readonly<Record<string, number>>;
+  /** In order of arrival. It never leaves the server, so a phone has only that of its own queue. */
+  history: readonly HistoryEntry[];
   /** `cascaded` went with its list or parent and returns with it; `purged` has lost its fields for good. */
   state: 'live' | 'deleted' | 'cascaded' | 'purged';
   privateTo: string | null;
@@ -94,8 +138,16 @@ export function isEntity<E extends EntityName>(record: Stored | undefined, entit
   return record?.entity === entity;
 }
 
-/** What holds a record: its parent, else its list, else the household's pile named after its entity. */
-export function containerOf({ entity, fields }: Pick<Stored, 'entity' | 'fields'>): string {
-  const { parentTaskId, listId } = fields as Partial<Fields<'task'>>;
-  return parentTaskId ?? listId ?? entity;
+export function valueOf({ fields }: Stored, name: string): unknown {
+  return Reflect.get(fields, name);
+}
+
+/** The names of the values that differ from the current ones. */
+export function changedFields(current: object, values: object): string[] {
+  return Object.keys(values).filter((name) => !isEqual(Reflect.get(current, name), Reflect.get(values, name)));
+}
+
+/** The id of a record that a rule makes from another. Phone and server arrive at the same one. */
+export function derivedId(sourceId: string, purpose: string): string {
+  return v5(purpose, sourceId);
 }

@@ -1,5 +1,6 @@
 import type { Stored } from './records.ts';
 import type { Change } from './wire.ts';
+import { placedAt } from './write/history.ts';
 
 /** A record with its places in the household's change feed. */
 export interface Published extends Stored {
@@ -30,7 +31,12 @@ export function isSeenByAll(record: Stored | undefined): boolean {
 
 export function publish(after: Stored, before: Published | undefined, updatedAt: number): Published {
   const sharedAt = isSeenByAll(before) || isSeenByAll(after) ? updatedAt : (before?.sharedAt ?? null);
-  return { ...after, updatedAt, sharedAt };
+  return { ...after, history: placedAt(after.history, updatedAt), updatedAt, sharedAt };
+}
+
+/** For a change that no phone needs to hear of. */
+export function keepPlace(after: Stored, before: Published): Published {
+  return { ...before, ...after, history: placedAt(after.history, before.updatedAt) };
 }
 
 /** What a member is sent of a record: all of it, its removal, or nothing. */

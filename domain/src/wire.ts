@@ -1,7 +1,12 @@
-import type { EntityName, Fields } from './records.ts';
+import type { EntityName, Fields, WritableEntity } from './records.ts';
+import type { RefusalReason, RefusalStatus } from './refusal.ts';
 
 /** Marks an answer as this server's own, and not a proxy's or a Wi-Fi login page's. */
 export const API_HEADER = { name: 'household-api', value: '1' } as const;
+/** Rises whenever the app comes to need something that earlier servers lack. */
+export const API_LEVEL = 2;
+/** On every answer: the level of the oldest app that this server suits, and its own. */
+export const LEVELS_HEADER = { name: 'household-api-levels', value: `1-${API_LEVEL}` } as const;
 export const OAUTH_CLIENT_ID = 'app';
 export const NATIVE_REDIRECT_URI = 'coupleshousehold://auth';
 export const SOCKET_PROTOCOL = 'household.v1';
@@ -31,6 +36,8 @@ export interface Change {
   id: string;
   fields: Fields<EntityName> | { deleted: true };
   updatedAt: number;
+  /** On the socket: records that changed before this one may still follow, since they have changed again. */
+  more?: true;
 }
 
 export interface ChangesPage {
@@ -43,8 +50,37 @@ export interface ChangesPage {
   joinedAt: number;
 }
 
+/** One record that a write on many had to leave alone. */
+export interface RefusedPart {
+  id: string;
+  status: RefusalStatus;
+  message: string;
+  reason?: RefusalReason;
+}
+
 export interface WriteAnswer {
   changes: Change[];
+  refused?: RefusedPart[];
+}
+
+export interface DeletedRecord {
+  entity: WritableEntity;
+  id: string;
+  fields: Fields<WritableEntity>;
+  /** Null for a deletion from before the server recorded who made it. */
+  deletedBy: string | null;
+  deletedAt: number;
+  wasPrivate: boolean;
+  /** What it was inside, nearest first. */
+  holders: { entity: EntityName; id: string; name: string }[];
+  mayRestore: boolean;
+  mayErase: boolean;
+}
+
+export interface DeletedPage {
+  records: DeletedRecord[];
+  /** Where the next page starts, if there is one. */
+  before: number | null;
 }
 
 export type NoticeKind = 'taskAssigned' | 'itemAdded' | 'wishClaimed' | 'wishFulfilled';

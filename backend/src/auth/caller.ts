@@ -1,7 +1,6 @@
-import { parseOrRefuse, Refusal, type Viewer } from '@couples/domain';
+import { parseOrRefuse, Refusal, writeKeySchema, type Viewer } from '@couples/domain';
 import { createParamDecorator, SetMetadata, type CustomDecorator, type ExecutionContext } from '@nestjs/common';
 import type { Request } from 'express';
-import { z } from 'zod';
 
 /** Who is behind a session token. */
 export interface Caller {
@@ -45,10 +44,7 @@ export const Member = createParamDecorator((_: undefined, context): Viewer => {
   return viewerOf(caller, params.h);
 });
 
-const keySchema = z
-  .string()
-  .refine((key) => key.length >= 1 && key.length <= 200, 'Idempotency-Key must have 1 to 200 characters')
-  .optional();
+const keySchema = writeKeySchema.optional();
 
 export const IdempotencyKey = createParamDecorator((_: undefined, context): string | undefined =>
   parseOrRefuse(keySchema, requestOf(context).headers['idempotency-key']),

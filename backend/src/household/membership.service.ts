@@ -145,9 +145,9 @@ export class MembershipService {
   ): Promise<string | undefined> {
     const result = await this.database.transaction(async (transaction) => {
       const user = await this.lockUser(transaction, userId, key);
-      return onceOnly(transaction, user, key, async () => [await work(transaction, user)]);
+      return onceOnly(transaction, user, key, async () => ({ ids: [await work(transaction, user)] }));
     });
-    return unlessRefused(result)[0];
+    return unlessRefused(result).ids[0];
   }
 
   /** The household as it stands now, which a repeat from someone who has since left may not see. */

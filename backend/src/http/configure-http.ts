@@ -1,4 +1,4 @@
-import { API_HEADER, NATIVE_REDIRECT_URI } from '@couples/domain';
+import { API_HEADER, LEVELS_HEADER, NATIVE_REDIRECT_URI } from '@couples/domain';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
@@ -63,10 +63,11 @@ export function configureHttp(app: NestExpressApplication): void {
   app.disable('x-powered-by');
   app.use(((_request, response, next) => {
     response.setHeader(API_HEADER.name, API_HEADER.value).setHeader('Cache-Control', 'no-store');
+    response.setHeader(LEVELS_HEADER.name, LEVELS_HEADER.value);
     next();
   }) satisfies RequestHandler);
   app.use(requestLog(log), securityHeaders(settings));
-  app.use(['/app', '/households/:h/changes'], compression());
+  app.use(['/app', '/households/:h/changes', '/households/:h/deleted'], compression());
   app.use(
     '/app',
     express.static(WEB_BUILD, {

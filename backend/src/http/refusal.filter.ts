@@ -29,6 +29,6 @@ export class RefusalFilter implements ExceptionFilter {
     const { status, message } = describeFailure(error);
     if (status === 500) this.log.failure(error);
     if (error instanceof TooManyRequests) response.setHeader('Retry-After', error.retryAfterSeconds);
-    response.status(status).json({ message });
+    response.status(status).json({ message, reason: error instanceof Refusal ? error.reason : undefined });
   }
 }

@@ -40,7 +40,7 @@ export function sampleWrites(ids: Record<'first' | 'second' | 'toDo' | 'grocerie
   }
 
   function step(userId: string, id: string, name: WishStep): void {
-    writes.push({ userId, write: { op: 'step', entity: 'wish', id, step: name, editedAt: now } });
+    writes.push({ userId, write: { op: 'command', entity: 'wish', ids: [id], name, editedAt: now } });
   }
 
   const parentTaskId = add(first, 'task', { listId: toDo, title: 'Move house', ...dueOn(day(12), null) });

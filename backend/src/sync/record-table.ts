@@ -4,20 +4,27 @@ import {
   fromHundredths,
   isContained,
   toHundredths,
+  withDefaults,
   type Published,
   type Viewer,
 } from '@couples/domain';
 import { upsert, type Sql } from '../database/sql.ts';
 
-type Row = Omit<Published, 'fields' | 'stamps'> & { fields: string; stamps: string };
+type JsonColumn = 'fields' | 'stamps' | 'history';
+type Row = Omit<Published, JsonColumn> & Record<JsonColumn, string>;
 
-const COLUMNS = 'id, entity, fields, stamps, state, "privateTo", "updatedAt", "sharedAt"';
+const COLUMNS = 'id, entity, fields, stamps, history, state, "privateTo", "updatedAt", "sharedAt"';
 /** A purged record keeps its id and feed positions, so that a phone that was away still learns that it is gone. */
-const PURGE = `UPDATE records SET state = 'purged', fields = '{}', stamps = '{}', "containerId" = NULL`;
+const PURGE = `UPDATE records SET state = 'purged', fields = '{}', stamps = '{}', history = '[]', "containerId" = NULL`;
 
 function fromRow(row: Row): Published {
-  const fields = convertAmount(row.entity, JSON.parse(row.fields) as Published['fields'], fromHundredths);
-  return { ...row, fields, stamps: JSON.parse(row.stamps) as Published['stamps'] };
+  const stored = convertAmount(row.entity, JSON.parse(row.fields) as Published['fields'], fromHundredths);
+  return {
+    ...row,
+    fields: row.state === 'purged' ? stored : withDefaults(row.entity, stored),
+    stamps: JSON.parse(row.stamps) as Published['stamps'],
+    history: JSON.parse(row.history) as Published['history'],
+  };
 }
 
 export async function readRecords(
@@ -50,6 +57,7 @@ export function saveRecords(sql: Sql, householdId: string, records: readonly Pub
     containerId: isContained(record) ? containerOf(record) : null,
     fields: JSON.stringify(convertAmount(record.entity, record.fields, toHundredths)),
     stamps: JSON.stringify(record.stamps),
+    history: JSON.stringify(record.history),
     state: record.state,
     privateTo: record.privateTo,
     updatedAt: record.updatedAt,
@@ -81,6 +89,17 @@ export async function readFeed(
     [householdId, since, userId, limit, householdId, since, userId, limit, userId, householdId, limit],
   );
   return { records: rows.map(fromRow), reached: rows.at(-1)?.place ?? since };
+}
+
+/** The latest deletions before a place in the feed, newest first. Those of other members' private records are left out. */
+export async function readDeleted(sql: Sql, viewer: Viewer, before: number, limit: number): Promise<Published[]> {
+  const rows = await sql.query<Row>(
+    `SELECT ${COLUMNS} FROM records
+      WHERE "householdId" = ? AND state = 'deleted' AND "updatedAt" < ? AND ("privateTo" IS NULL OR "privateTo" = ?)
+      ORDER BY "updatedAt" DESC LIMIT ?`,
+    [viewer.householdId, before, viewer.userId, limit],
+  );
+  return rows.map(fromRow);
 }
 
 export async function householdsKnowing(sql: Sql, userId: string): Promise<string[]> {

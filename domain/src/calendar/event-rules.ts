@@ -18,14 +18,12 @@ export const eventRules: EntityRules<'event'> = {
   collection: 'events',
   createFields: eventFields.partial().required({ title: true, date: true }),
   patchFields: patchOf(eventFields),
-  defaults: ({ userId, stamp }) => ({
-    startTime: null,
-    endTime: null,
-    repeatYearly: false,
-    reminder: 'none',
-    createdBy: userId,
-    createdAt: stamp,
-  }),
+  defaults: { startTime: null, endTime: null, repeatYearly: false, reminder: 'none' },
+  origin: ({ userId, stamp }) => ({ createdBy: userId, createdAt: stamp }),
+  nameOf: (event) => event.title,
+  authorOf: (event) => event.createdBy,
+  typedFields: { title: { label: 'Title', kind: 'line' } },
+  linkedFields: [['startTime', 'endTime']],
 
   settle(draft, event, _before, written) {
     if (event.fields.startTime !== null) return;

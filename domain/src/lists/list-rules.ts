@@ -16,8 +16,15 @@ export const listRules: EntityRules<'list'> = {
   collection: 'lists',
   createFields: listFields.partial({ shared: true, order: true }).extend({ kind: z.enum(['task', 'shopping']) }),
   patchFields: patchOf(listFields),
-  defaults: ({ userId, stamp }) => ({ shared: true, ownerId: userId, order: stamp, createdAt: stamp }),
+  defaults: { shared: true },
+  origin: ({ userId, stamp }) => ({ ownerId: userId, order: stamp, createdAt: stamp }),
+  nameOf: (list) => list.name,
+  authorOf: (list) => list.ownerId,
+  typedFields: { name: { label: 'Name', kind: 'line' } },
+  isSlight: (name) => name === 'order',
+  placeFields: ['shared'],
   holdsRecords: () => true,
+  audienceOf,
 
   review(draft, list, _winners, sent) {
     if (list.fields.ownerId === draft.context.userId) return [];

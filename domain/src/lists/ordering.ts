@@ -12,6 +12,7 @@ export interface Position {
 const GAP = 1024;
 /** Renumbering leaves at least this much room, so that the next drags fit again. */
 const MIN_GAP = 1 / 4;
+const PASTE_GAP = 1 / 256;
 
 export function compareOrder(a: Ordered, b: Ordered): number {
   const byId = Number(a.id > b.id) - Number(a.id < b.id);
@@ -20,6 +21,15 @@ export function compareOrder(a: Ordered, b: Ordered): number {
 
 export function orderAtEnd(sorted: readonly Position[]): number {
   return (sorted.at(-1)?.order ?? 0) + GAP;
+}
+
+/**
+ * The orders for new rows at the end. Several lie close together, at a spot that `chance` (0 to 1) picks,
+ * so that they do not mingle with those that another phone adds to the same end.
+ */
+export function ordersAtEnd(sorted: readonly Position[], count: number, chance: number): number[] {
+  const start = orderAtEnd(sorted) + (count > 1 ? Math.ceil((chance * GAP) / PASTE_GAP) * PASTE_GAP : 0);
+  return Array.from({ length: count }, (_, index) => start + index * PASTE_GAP);
 }
 
 /**

@@ -27,7 +27,8 @@ export function audienceOf(list: Stored<'list'>): string | null {
 /** Brings a record and its subtasks in line with their list: who sees them, and so who can be their assignee. */
 export function followList(draft: Draft, record: Stored<'task' | 'shoppingItem'>, list: Stored<'list'>): void {
   const privateTo = audienceOf(list);
-  const placed = draft.derive(draft.put({ ...record, privateTo }), { listId: list.id });
+  const shown = record.privateTo === privateTo ? record : draft.put({ ...record, privateTo });
+  const placed = draft.derive(shown, { listId: list.id });
   if (!isEntity(placed, 'task')) return;
   if (privateTo !== null && placed.fields.assigneeId !== privateTo) draft.derive(placed, { assigneeId: null });
   if (placed.fields.parentTaskId !== null) return;

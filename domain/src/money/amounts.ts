@@ -1,5 +1,4 @@
 import { amountSchema, parseOrRefuse } from '../field-schemas.ts';
-import type { EntityName } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 
 export type DecimalMark = '.' | ',';
@@ -9,21 +8,12 @@ const CURRENCY_SIGN = new RegExp(String.raw`^${SIGN}\s*|\s*${SIGN}$`);
 // Thousands in threes, or in India's twos before the last three.
 const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3})$/;
 
-const AMOUNT_FIELDS: Partial<Record<EntityName, string>> = { shoppingItem: 'couponSaving', checkIn: 'amount' };
-
 export function toHundredths(amount: number): number {
   return Math.round(amount * 100);
 }
 
 export function fromHundredths(hundredths: number): number {
   return hundredths / 100;
-}
-
-/** Converts a record's amount between the wire's decimals and storage's whole hundredths. */
-export function convertAmount<T extends object>(entity: EntityName, fields: T, convert: (value: number) => number): T {
-  const name = AMOUNT_FIELDS[entity];
-  const value: unknown = name && Reflect.get(fields, name);
-  return name && typeof value === 'number' ? { ...fields, [name]: convert(value) } : fields;
 }
 
 /** Phone keypads type the digits and marks of their language. */

@@ -5,6 +5,7 @@ import {
   idSchema,
   noteSchema,
   optionalText,
+  orderSchema,
   patchOf,
   requiredText,
 } from '../field-schemas.ts';
@@ -12,8 +13,11 @@ import { TEXT_LIMITS } from '../limits.ts';
 import { followList, requireList } from '../lists/placement.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
 
+const PURCHASE = ['bought', 'boughtBy', 'boughtAt'];
+
 export const shoppingItemFields = z.strictObject({
   listId: idSchema,
+  order: orderSchema,
   name: requiredText('Name', TEXT_LIMITS.itemName),
   quantity: optionalText('Quantity', TEXT_LIMITS.quantity),
   note: noteSchema,
@@ -28,7 +32,16 @@ export const shoppingItemRules: EntityRules<'shoppingItem'> = {
   collection: 'shopping-items',
   createFields: shoppingItemFields.partial().required({ listId: true, name: true }),
   patchFields: patchOf(shoppingItemFields),
-  defaults: ({ userId, stamp }) => ({
+  commands: {
+    'clear-bought': {
+      summary: 'Deletes those of the items that are still bought',
+      actsOn: 'many',
+      isSlight: () => true,
+      run: (_draft, item) => (item.fields.bought ? { deleted: true } : undefined),
+    },
+  },
+  defaults: {
+    order: 0,
     quantity: '',
     note: '',
     bought: false,
@@ -37,16 +50,28 @@ export const shoppingItemRules: EntityRules<'shoppingItem'> = {
     couponText: null,
     couponSaving: null,
     couponExpires: null,
-    createdBy: userId,
-    createdAt: stamp,
-  }),
+  },
+  origin: ({ userId, stamp }) => ({ order: stamp, createdBy: userId, createdAt: stamp }),
+  nameOf: (item) => item.name,
+  authorOf: (item) => item.createdBy,
+  typedFields: {
+    name: { label: 'Name', kind: 'line' },
+    quantity: { label: 'Quantity', kind: 'line' },
+    note: { label: 'Note', kind: 'note' },
+    couponText: { label: 'Coupon', kind: 'line' },
+    couponSaving: { label: 'Saving', kind: 'money' },
+  },
+  linkedFields: [PURCHASE],
+  isSlight: (name, value) => name === 'order' || (PURCHASE.includes(name) && value !== false),
+  placeFields: ['listId'],
+  holderOf: (item) => item.listId,
 
   settle(draft, item, before, written) {
     const { userId, stamp } = draft.context;
     const { bought, listId } = item.fields;
-    const ticked = written.bought !== undefined && bought !== before?.fields.bought;
     const buyer = { boughtBy: bought ? userId : null, boughtAt: bought ? stamp : null };
-    const marked = ticked ? draft.derive(item, buyer) : item;
+    const isNewlyBought = written.bought && !before?.fields.bought;
+    const marked = isNewlyBought || !bought ? draft.derive(item, buyer) : item;
     if (listId !== before?.fields.listId) followList(draft, marked, requireList(draft, listId, 'shopping'));
   },
 };

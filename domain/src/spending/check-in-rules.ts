@@ -25,15 +25,16 @@ export const checkInRules: EntityRules<'checkIn'> = {
   collection: 'check-ins',
   createFields: checkInFields.partial().required({ amount: true, currency: true }),
   patchFields: patchOf(checkInFields),
-  defaults: ({ userId, stamp }) => ({
-    userId,
-    venueId: null,
-    venueName: UNNAMED_PLACE,
-    lat: null,
-    lon: null,
-    note: '',
-    createdAt: stamp,
-  }),
+  defaults: { venueId: null, venueName: UNNAMED_PLACE, lat: null, lon: null, note: '' },
+  origin: ({ userId, stamp }) => ({ userId, createdAt: stamp }),
+  nameOf: (checkIn) => checkIn.venueName,
+  authorOf: (checkIn) => checkIn.userId,
+  typedFields: {
+    venueName: { label: 'Place', kind: 'line' },
+    amount: { label: 'Amount', kind: 'money' },
+    note: { label: 'Note', kind: 'note' },
+  },
+  linkedFields: [['lat', 'lon']],
 
   permit(draft, checkIn) {
     if (checkIn.fields.userId !== draft.context.userId) throw new Refusal(403, 'Only its author can change a check-in');

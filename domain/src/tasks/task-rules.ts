@@ -2,16 +2,23 @@ import { z } from 'zod';
 import { idSchema, instantSchema, noteSchema, orderSchema, patchOf, requiredText } from '../field-schemas.ts';
 import { LIMITS, TEXT_LIMITS } from '../limits.ts';
 import { audienceOf, followList, requireContainer, requireList } from '../lists/placement.ts';
-import type { Stored } from '../records.ts';
+import { changedFields, isEntity, type Stored } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 import { DAY_MS } from '../time/dates.ts';
 import type { Draft } from '../write/draft.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
-import { statusFromSubtasks } from './subtasks.ts';
+import { unseenChangeOf } from '../write/history.ts';
+import { progressOf, statusFromSubtasks } from './subtasks.ts';
 
 type Task = Stored<'task'>;
 
 export const TOO_MANY_SUBTASKS = `A task can have at most ${LIMITS.subtasksPerTask} subtasks`;
+
+/** A group of every task and subtask that belongs on the calendar. */
+export const CALENDAR_TASKS = 'calendarTasks';
+
+const PLACE = ['listId', 'parentTaskId'];
+const COMPLETION = ['status', 'doneBy', 'doneAt'];
 
 export const taskFields = z.strictObject({
   listId: idSchema,
@@ -34,9 +41,8 @@ export const taskRules: EntityRules<'task'> = {
     .required({ title: true })
     .refine((task) => task.listId ?? task.parentTaskId, 'A task needs a listId or a parentTaskId'),
   patchFields: patchOf(taskFields),
-  defaults: ({ userId, stamp }) => ({
+  defaults: {
     parentTaskId: null,
-    order: stamp,
     note: '',
     assigneeId: null,
     dueAt: null,
@@ -45,36 +51,62 @@ export const taskRules: EntityRules<'task'> = {
     status: 'open',
     doneBy: null,
     doneAt: null,
-    createdBy: userId,
-    createdAt: stamp,
-  }),
+  },
+  origin: ({ userId, stamp }) => ({ order: stamp, createdBy: userId, createdAt: stamp }),
+  nameOf: (task) => task.title,
+  authorOf: (task) => task.createdBy,
+  typedFields: { title: { label: 'Title', kind: 'line' }, note: { label: 'Note', kind: 'note' } },
+  linkedFields: [PLACE, COMPLETION, ['dueAt', 'allDay']],
+  isSlight: (name, value) => name === 'order' || (COMPLETION.includes(name) && value !== 'open'),
+  placeFields: PLACE,
+  holderOf: (task) => task.parentTaskId ?? task.listId,
   holdsRecords: (task) => task.fields.parentTaskId === null,
 
   review(draft, task, winners, sent) {
-    const followsParent = sent.parentTaskId ?? { ...task.fields, ...winners }.parentTaskId;
-    return [...(followsParent ? ['listId'] : []), ...(winners.status && hasSubtasks(draft, task) ? ['status'] : [])];
+    const ignored: string[] = [];
+    if (sent.parentTaskId ?? { ...task.fields, ...winners }.parentTaskId) ignored.push('listId');
+    if (winners.status && hasSubtasks(draft, task)) ignored.push('status');
+    // An order means nothing among other neighbours than the writer saw.
+    const isReorder = PLACE.every((name) => !(name in sent));
+    const placeNames = task.fields.parentTaskId ? ['parentTaskId'] : PLACE;
+    if (isReorder && placeNames.some((name) => unseenChangeOf(draft.context, task, name))) ignored.push('order');
+    return ignored;
   },
 
   settle(draft, task, before, written) {
     const current = (): Task => draft.find('task', task.id) ?? task;
     const { listId, parentTaskId, status, allDay, dueAt } = task.fields;
-    const moved = !before || listId !== before.fields.listId || parentTaskId !== before.fields.parentTaskId;
-    const ticked = written.status !== undefined && status !== before?.fields.status;
+    const changed = changedFields(before?.fields ?? {}, task.fields);
+    const moved = PLACE.some((name) => changed.includes(name));
+    const ticked = COMPLETION.some((name) => changed.includes(name));
 
     if (allDay && dueAt !== null && dueAt % DAY_MS !== 0) {
       throw new Refusal(400, 'An all-day task is due at midnight UTC of its date');
     }
-    if (moved || written.assigneeId) {
+    if (moved || written.assigneeId || changed.includes('assigneeId')) {
       const list = requireList(draft, parentTaskId ? requireParent(draft, task).fields.listId : listId, 'task');
       if (written.assigneeId) checkAssignee(draft, written.assigneeId, list);
-      if (moved) followList(draft, task, list);
+      followList(draft, task, list);
     }
-    if (ticked) markWhoFinished(draft, current());
-    if (ticked || !before) releaseLeaver(draft, current());
+    if (status === 'open' || (written.status && changed.includes('status'))) markWhoFinished(draft, current());
+    if (ticked || changed.includes('assigneeId')) releaseLeaver(draft, current());
     if (moved || ticked) for (const id of [before?.fields.parentTaskId, parentTaskId]) rollUpLater(draft, id);
+    // An Undo gives a task its old status, which holds only if it has no subtasks.
+    if (before && ticked && !parentTaskId && !written.status) rollUpLater(draft, task.id);
   },
 
   afterDelete: (draft, task) => rollUpLater(draft, task.fields.parentTaskId),
+
+  // A transaction can reach a phone in pieces, so a parent's status and a subtask's list come from what is there.
+  present(source, task) {
+    const parent = source.get(task.fields.parentTaskId ?? '');
+    const { listId } = isEntity(parent, 'task') ? parent.fields : task.fields;
+    const children = source.childrenOf(task.id).filter((child) => isEntity(child, 'task'));
+    const subtasks = children.filter(({ state }) => state === 'live').map(({ fields }) => fields);
+    return { ...statusFromSubtasks(subtasks), ...progressOf(subtasks), listId };
+  },
+
+  groupsOf: (task) => (task.dueAt !== null && task.showOnCalendar ? [CALENDAR_TASKS] : []),
 };
 
 function hasSubtasks(draft: Draft, task: Task): boolean {

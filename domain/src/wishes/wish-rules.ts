@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { noteSchema, patchOf, requiredText } from '../field-schemas.ts';
 import { LIMITS, TEXT_LIMITS } from '../limits.ts';
-import type { Fields, Stored, WishStatus } from '../records.ts';
+import { derivedId, type Fields, type Stored, type WishStatus } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 import type { Draft } from '../write/draft.ts';
-import type { EntityRules } from '../write/entity-rules.ts';
+import type { Command, EntityRules } from '../write/entity-rules.ts';
+import { unseenChangeOf } from '../write/history.ts';
 
 export const WISH_STEPS = ['claim', 'fulfil', 'confirm', 'reopen'] as const;
 export type WishStep = (typeof WISH_STEPS)[number];
@@ -34,21 +35,33 @@ export const wishRules: EntityRules<'wish'> = {
   collection: 'wishes',
   createFields: wishFields.partial({ note: true }),
   patchFields: patchOf(wishFields),
-  defaults: ({ userId, stamp }) => ({ ...REOPENED, wisherId: userId, note: '', confirmedAt: null, createdAt: stamp }),
+  commands: Object.fromEntries(WISH_STEPS.map((step) => [step, stepCommand(step)])),
+  defaults: { ...REOPENED, note: '', confirmedAt: null },
+  origin: ({ userId, stamp }) => ({ wisherId: userId, createdAt: stamp }),
+  nameOf: (wish) => wish.title,
+  authorOf: (wish) => wish.wisherId,
+  typedFields: {
+    title: { label: 'Title', kind: 'line' },
+    note: { label: 'Note', kind: 'note' },
+    points: { label: 'Points', kind: 'number' },
+  },
+  linkedFields: [Object.keys(REOPENED)],
 
   permit(draft, { fields }) {
     const refusal = wishEditRefusal(fields, draft.context.userId);
     if (refusal) throw refusal;
   },
 
-  review(_draft, { fields }, { points = fields.points }) {
-    if (fields.status !== 'open' && points !== fields.points) {
+  settle(draft, wish, before) {
+    if (before && wish.fields.status !== 'open' && wish.fields.points !== before.fields.points) {
       throw new Refusal(409, 'Points cannot change once a wish is claimed');
     }
-    return [];
+    // Only taking back a reopening gets here. It would bind the claimer to a wish that may have changed.
+    if (before?.fields.status === 'open' && wish.fields.status !== 'open') {
+      throw new Refusal(409, 'A reopened wish has to be claimed again');
+    }
+    reopenIfClaimerLeft(draft, wish);
   },
-
-  settle: reopenIfClaimerLeft,
 };
 
 export function wishEditRefusal(wish: Fields<'wish'>, userId: string): Refusal | undefined {
@@ -71,9 +84,23 @@ export function wishStepRefusal(wish: Fields<'wish'>, step: WishStep, userId: st
   return wish.status === 'claimed' ? new Refusal(409, 'This wish is not fulfilled yet') : unless('fulfilled');
 }
 
-export function takeWishStep(draft: Draft, wish: Stored<'wish'>, step: WishStep): void {
-  const { userId, stamp, spareId } = draft.context;
-  const refusal = wishStepRefusal(wish.fields, step, userId);
+function stepCommand(step: WishStep): Command<'wish'> {
+  return { summary: `Takes a wish’s ${step} step`, actsOn: 'one', run: (draft, wish) => takeStep(draft, wish, step) };
+}
+
+/** A claim agrees to the wish as it read. The other steps answer the step that came before. */
+function staleStepRefusal(draft: Draft, wish: Stored<'wish'>, step: WishStep): Refusal | undefined {
+  const { points, status } = wish.fields;
+  const hasChanged = (name: string): boolean => unseenChangeOf(draft.context, wish, name) !== undefined;
+  const refusal = (news: string): Refusal => new Refusal(409, `Since you saw this wish, ${news}`, 'changed');
+  if (step !== 'claim') return hasChanged('status') ? refusal(`it has been ${status}`) : undefined;
+  if (hasChanged('points')) return refusal(`its points have changed to ${points}`);
+  return hasChanged('title') || hasChanged('note') ? refusal('it has been reworded') : undefined;
+}
+
+function takeStep(draft: Draft, wish: Stored<'wish'>, step: WishStep): undefined {
+  const { userId, stamp } = draft.context;
+  const refusal = wishStepRefusal(wish.fields, step, userId) ?? staleStepRefusal(draft, wish, step);
   if (refusal) throw refusal;
 
   const outcomes: Record<WishStep, Partial<Fields<'wish'>>> = {
@@ -84,7 +111,8 @@ export function takeWishStep(draft: Draft, wish: Stored<'wish'>, step: WishStep)
   };
   const { claimedBy, points } = draft.derive(wish, outcomes[step]).fields;
   if (step === 'confirm' && claimedBy) {
-    draft.insert('pointsEntry', spareId, { userId: claimedBy, wishId: wish.id, points, createdAt: stamp });
+    const entry = { userId: claimedBy, wishId: wish.id, points, createdAt: stamp };
+    draft.insert('pointsEntry', derivedId(wish.id, 'points'), entry);
   }
 }
 

@@ -1,12 +1,20 @@
-import { isEntity, type EntityName, type Fields, type Stored } from '../records.ts';
+import { isWritable } from '../entities.ts';
+import { changedFields, isEntity, type EntityName, type Fields, type Stored } from '../records.ts';
+import { withHistory } from './history.ts';
 import { RecordLayer, type RecordSource } from './record-layer.ts';
+import type { Base } from './write.ts';
 
 export interface WriteContext {
   userId: string;
   /** The write's one stamp. */
   stamp: number;
-  /** The id for a record that a rule makes, such as a ledger entry. */
-  spareId: string;
+  /** Its Idempotency-Key, by which it can be taken back. */
+  key?: string;
+  base?: Base;
+  /** The first place in the feed that it can get. */
+  position?: number;
+  /** For an Undo: the place of the write that it takes back. */
+  undid?: number;
 }
 
 export interface RecordEdit {
@@ -15,10 +23,13 @@ export interface RecordEdit {
 }
 
 /** One write in progress. It leaves its source alone, so a refusal undoes everything. */
-export class Draft {
+export class Draft implements RecordSource {
   readonly context: WriteContext;
   private readonly source: RecordSource;
   private readonly layer: RecordLayer;
+  /** Records as `include` left them, with their history written. */
+  private readonly included = new Map<string, Stored>();
+  private readonly asked = new Map<string, object>();
   private readonly lastSteps = new Map<string, () => void>();
 
   constructor(source: RecordSource, context: WriteContext) {
@@ -53,7 +64,7 @@ export class Draft {
   }
 
   insert<E extends EntityName>(entity: E, id: string, fields: Fields<E>): Stored<E> {
-    return this.put({ entity, id, fields, stamps: {}, state: 'live', privateTo: null });
+    return this.put({ entity, id, fields, stamps: {}, history: [], state: 'live', privateTo: null });
   }
 
   /** A change made by a rule always applies, and keeps the later of the field's stamp and the write's. */
@@ -70,14 +81,32 @@ export class Draft {
     this.lastSteps.set(key, step);
   }
 
-  finish(): RecordEdit[] {
-    for (const step of this.lastSteps.values()) step();
+  /** Notes what the write says to set. If that has no effect now, it may once the write in its way is undone. */
+  ask(record: Stored, values: object): void {
+    this.put(record);
+    this.asked.set(record.id, { ...this.asked.get(record.id), ...values });
+  }
+
+  /** Runs another write as a part of this one. If it is refused, it leaves nothing behind. */
+  include(context: WriteContext, work: (draft: Draft) => void): void {
+    const part = new Draft(this, context);
+    work(part);
+    for (const { after } of part.finish()) this.included.set(after.id, this.put(after));
+  }
+
+  /** What has changed so far. */
+  edits(): RecordEdit[] {
     return Array.from(this.layer.own(), (after) => ({ before: this.source.get(after.id), after }));
   }
-}
 
-export function changedFields(current: object, values: object): string[] {
-  return Object.entries(values).flatMap(([name, value]) => (Reflect.get(current, name) === value ? [] : [name]));
+  finish(): RecordEdit[] {
+    for (const step of this.lastSteps.values()) step();
+    return this.edits().map(({ before, after }) => {
+      if (!isWritable(after)) return { before, after };
+      const start = this.included.get(after.id) ?? before;
+      return { before, after: withHistory(start, after, this.asked.get(after.id) ?? {}, this.context) };
+    });
+  }
 }
 
 /** Whether an edit needs a new `updatedAt`. A new stamp does: phones stay above stamps by staying above `updatedAt`. */

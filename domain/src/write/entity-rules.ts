@@ -1,27 +1,72 @@
 import type { z } from 'zod';
-import type { EntityName, Fields, Stored } from '../records.ts';
+import type { Derived, Edits, Fields, Stored, WritableEntity } from '../records.ts';
 import type { Draft, WriteContext } from './draft.ts';
+import type { RecordSource } from './record-layer.ts';
+import type { Patch } from './write.ts';
 
-export type Edits<E extends EntityName> = Partial<Fields<E>>;
+export interface TypedField {
+  label: string;
+  kind: 'line' | 'note' | 'money' | 'number';
+}
 
-/** All that the write path needs to know about an entity that people edit. */
-export interface EntityRules<E extends EntityName> {
+/** A gesture with a meaning, whose condition is checked against the record as it stands. */
+export interface Command<E extends WritableEntity = WritableEntity> {
+  summary: string;
+  /** `one` needs a live record. `many` also reaches deleted ones, and passes over those that are gone. */
+  actsOn: 'one' | 'many';
+  args?: z.ZodType<object>;
+  /** Whether nothing is lost when its record turns out to be gone. */
+  isSlight?(args: object | undefined): boolean;
+  /** Refuses, changes the draft itself, or returns a patch for the write path to apply. */
+  run(draft: Draft, record: Stored<E>, args: object | undefined): Patch<E> | undefined;
+}
+
+/** All that the write path and the phone's sync need to know about an entity that people edit. */
+export interface EntityRules<E extends WritableEntity> {
   /** Its name in messages. */
   label: string;
   /** Its name in routes. */
   collection: string;
   createFields: z.ZodObject;
   patchFields: z.ZodObject;
-  /** The values of fields left out of a create, and of those that the server owns. */
-  defaults(context: WriteContext): Edits<E>;
-  /** Whether other records can be under this one, and so go and return with it. */
+  commands?: Record<string, Command<E>>;
+
+  /** For a field that a create leaves out, or that did not exist when a record was stored. */
+  defaults: Edits<E>;
+  /** The fields that say who made a record, and when. */
+  origin(context: WriteContext): Edits<E>;
+  nameOf(fields: Edits<E>): string | undefined;
+  authorOf(fields: Fields<E>): string;
+  /** What people type. When two edits of one cross, the one that loses is kept. */
+  typedFields: Record<string, TypedField>;
+  /** Fields that make sense only together, so that Undo restores all of a group or none. */
+  linkedFields?: string[][];
+  /** Whether setting this value is too little work to be missed: a tick or a reorder. */
+  isSlight?(name: string, value: unknown): boolean;
+
+  /** The fields that decide where a record is, and so who sees it. */
+  placeFields?: string[];
+  /** The id of the record that this one is inside. */
+  holderOf?(fields: Edits<E>): string | undefined;
+  /** Whether other records can be inside this one, and so go and return with it. */
   holdsRecords?(record: Stored<E>): boolean;
+  /** The one member who sees this record and all inside it, if not everyone does. */
+  audienceOf?(record: Stored<E>): string | null;
+
   /** Refuses someone who may not edit, delete or restore this record. */
   permit?(draft: Draft, record: Stored<E>): void;
   /** Refuses edits, or names those to ignore. `winners` are the ones in `sent` that are newer than the record's. */
   review?(draft: Draft, record: Stored<E>, winners: Edits<E>, sent: Edits<E>): string[];
-  /** Checks a record that has just changed and derives what follows. `before` is absent for a create or an Undo. */
+  /**
+   * Checks a record that has just changed and derives what follows. `before` is absent for a create or a restore.
+   * `written` is empty for a restore or an Undo, which only put old values back.
+   */
   settle?(draft: Draft, record: Stored<E>, before: Stored<E> | undefined, written: Edits<E>): void;
   /** Derives what follows from a deletion. */
   afterDelete?(draft: Draft, record: Stored<E>): void;
+
+  /** What a phone works out for a record from the ones around it. */
+  present?(source: RecordSource, record: Stored<E>): Edits<E> & Derived<E>;
+  /** The groups that a phone files a record in, besides its container. */
+  groupsOf?(fields: Fields<E>): string[];
 }

@@ -1,4 +1,5 @@
-import { containerOf, type Stored } from '../records.ts';
+import { containerOf } from '../entities.ts';
+import type { Stored } from '../records.ts';
 
 export interface RecordSource {
   get(id: string): Stored | undefined;

@@ -1,3 +1,5 @@
+import { RecentlyDeletedScreen } from '../screens/deleted/RecentlyDeletedScreen';
+import { useRefusalQuestions } from '../screens/sync/useRefusalQuestions';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useSyncState } from '../hooks/useWorkspace';
@@ -35,6 +37,7 @@ export function EntryStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
 }
 
 export function HouseholdStack(): ReactNode {
+  useRefusalQuestions();
   const isOut = useSyncState(({ ended }) => ended === 'notMember');
   return (
     <Stack.Navigator screenOptions={OPTIONS}>
@@ -60,6 +63,7 @@ export function HouseholdStack(): ReactNode {
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+          <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         </>
       )}
     </Stack.Navigator>

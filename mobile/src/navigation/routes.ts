@@ -22,6 +22,7 @@ export type StackRoutes = {
   EventEditor: { id: string } | { date: string };
   Settings: undefined;
   SyncStatus: undefined;
+  RecentlyDeleted: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,4 +1,4 @@
-import { API_HEADER } from '@couples/domain';
+import { API_HEADER, API_LEVEL, LEVELS_HEADER, type RefusalReason } from '@couples/domain';
 import axios, { type AxiosAdapter } from 'axios';
 
 const TIMEOUT_MS = 15_000;
@@ -14,11 +14,18 @@ export interface ApiCall {
 export type Reply<Body> =
   | { kind: 'ok'; body: Body }
   /** Our server's own 4xx. */
-  | { kind: 'refused'; status: number; message: string }
+  | { kind: 'refused'; status: number; message: string; reason?: RefusalReason }
   /** No answer, a 5xx, or an answer from something else, such as a Wi-Fi login page. */
-  | { kind: 'unreachable' };
+  | { kind: 'unreachable'; problem?: string };
 
 export type ApiClient = <Body>(call: ApiCall) => Promise<Reply<Body>>;
+
+/** Which of the two is too old for the other. A server that names no levels is at the first. */
+function versionProblem(levels: string = '1-1'): string | undefined {
+  const [oldestApp = 1, server = 1] = levels.split('-').map(Number);
+  if (server < API_LEVEL) return 'The server is too old for this app. Update the server.';
+  return oldestApp > API_LEVEL ? 'This app is too old for the server. Update the app.' : undefined;
+}
 
 export function createApiClient(baseURL: string, token?: string, adapter?: AxiosAdapter): ApiClient {
   const http = axios.create({
@@ -41,10 +48,13 @@ export function createApiClient(baseURL: string, token?: string, adapter?: Axios
       .catch(() => undefined);
     if (response?.headers[API_HEADER.name] !== API_HEADER.value) return { kind: 'unreachable' };
 
+    const problem = versionProblem(response.headers[LEVELS_HEADER.name] as string | undefined);
+    if (problem) return { kind: 'unreachable', problem };
+
     const { status, data } = response;
     // A body that was cut short stays a string.
     if (status >= 500 || (status !== 204 && typeof data !== 'object')) return { kind: 'unreachable' };
-    if (status >= 400) return { kind: 'refused', status, message: (data as { message: string }).message };
+    if (status >= 400) return { ...(data as { message: string; reason?: RefusalReason }), kind: 'refused', status };
     return { kind: 'ok', body: data as Body };
   };
 }

@@ -47,5 +47,5 @@ export async function askServer<Body>(call: ApiCall, token = useSession.getState
   if (reply.kind === 'ok') return reply.body;
   throw reply.kind === 'refused'
     ? new Refusal(reply.status as Refusal['status'], reply.message)
-    : new Error(UNREACHABLE);
+    : new Error(reply.problem ?? UNREACHABLE);
 }

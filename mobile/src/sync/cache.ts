@@ -17,6 +17,7 @@ interface Bucket {
 interface Index {
   history: string;
   cursor: number;
+  settledCursor?: number;
   isWhole: boolean;
   clockOffset: number;
   /** The buckets that `cursor` speaks for. */
@@ -80,10 +81,13 @@ export class Cache {
   private restore(index: Index, buckets: Record<string, Bucket>): void {
     const { replica } = this;
     let { cursor } = index;
+    for (const [name, bucket] of Object.entries(buckets)) {
+      if (bucket.version !== index.versions[name]) cursor = Math.min(cursor, bucket.cursor);
+    }
+    replica.settledCursor = Math.min(cursor, index.settledCursor ?? (index.isWhole ? cursor : 0));
     if (Object.keys(index.versions).some((name) => !buckets[name])) throw new Error('A bucket is missing');
     for (const [name, bucket] of Object.entries(buckets)) {
       if (bucket.history !== index.history) throw new Error('A bucket is from another history');
-      if (bucket.version !== index.versions[name]) cursor = Math.min(cursor, bucket.cursor);
       this.versions[name] = bucket.version;
       this.members.set(name, new Set(bucket.rows.map(([, id]) => id)));
       for (const [entity, id, updatedAt, fields] of bucket.rows) {
@@ -91,7 +95,8 @@ export class Cache {
       }
     }
     if (!Number.isSafeInteger(cursor + index.clockOffset)) throw new Error('The index is damaged');
-    replica.history = this.savedHistory = index.history;
+    this.savedHistory = index.history;
+    replica.history = index.history;
     replica.cursor = cursor;
     replica.isWhole = index.isWhole;
     replica.clockOffset = index.clockOffset;
@@ -104,7 +109,7 @@ export class Cache {
       this.versions = {};
       await removeUnder(this.ports.storage, this.prefix);
     }
-    const { history, cursor, isWhole, clockOffset } = this.replica;
+    const { history, cursor, settledCursor, isWhole, clockOffset } = this.replica;
     if (history === undefined) return;
 
     const version = this.ports.newId().slice(0, 8);
@@ -116,7 +121,7 @@ export class Cache {
       ];
     });
     this.dirty.clear();
-    const index: Index = { history, cursor, isWhole, clockOffset, versions: this.versions };
+    const index: Index = { history, cursor, settledCursor, isWhole, clockOffset, versions: this.versions };
     await this.ports.storage.multiSet([...pairs, [`${this.prefix}index`, JSON.stringify(index)]]);
   }
 
@@ -137,6 +142,7 @@ export class Cache {
   }
 
   private inTurn(work: () => Promise<void>): Promise<void> {
-    return (this.turn = this.turn.then(work));
+    this.turn = this.turn.then(work);
+    return this.turn;
   }
 }

@@ -26,7 +26,8 @@ export class Pacer {
   request(queueLength: number): void {
     this.windowMs = Math.max(WINDOW_MS, queueLength / 2);
     if (!this.window.isSet) this.window.set(this.windowMs, () => this.endWindow());
-    this.isOwed = ++this.runs > RUNS_PER_WINDOW || queueLength > SHORT_QUEUE;
+    this.runs += 1;
+    this.isOwed = this.runs > RUNS_PER_WINDOW || queueLength > SHORT_QUEUE;
     if (!this.isOwed) this.run();
   }
 

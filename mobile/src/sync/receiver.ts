@@ -15,7 +15,9 @@ interface ReceiverEvents {
   /** The replica has changed. */
   onProgress(): void;
   onNotification(message: NotificationMessage): void;
-  onReachability(isReachable: boolean): void;
+  /** Whether the server has been heard since the network last changed or failed. */
+  onContact(isInTouch: boolean): void;
+  onReachability(isReachable: boolean, problem?: string): void;
   onEnded(ending: Ending): void;
 }
 
@@ -45,6 +47,7 @@ export class Receiver {
   /** Connects afresh. A socket that looks open may have died while the app was away. */
   restart(): void {
     this.failures = 0;
+    this.stop();
     this.connect();
   }
 
@@ -52,18 +55,21 @@ export class Receiver {
     const socket = this.connection?.socket;
     this.connection = undefined;
     this.timer.clear();
+    this.events.onContact(false);
     socket?.close();
   }
 
   private connect(): void {
-    this.stop();
-    const connection: Connection = (this.connection = { held: [] });
-    const isCurrent = (): boolean => this.connection === connection;
+    const connection: Connection = { held: [] };
+    const ifCurrent = (react: () => void): void => {
+      if (this.connection === connection) react();
+    };
+    this.connection = connection;
     this.timer.set(ANSWER_MS, () => this.giveUpOnSilence());
     connection.socket = this.ports.openSocket({
-      onOpen: () => isCurrent() && connection.socket?.send({ type: 'subscribe', householdId: this.householdId }),
-      onMessage: (message) => isCurrent() && this.hear(connection, message),
-      onClose: () => isCurrent() && void this.fallBack(),
+      onOpen: () => ifCurrent(() => connection.socket?.send({ type: 'subscribe', householdId: this.householdId })),
+      onMessage: (message) => ifCurrent(() => this.hear(connection, message)),
+      onClose: () => ifCurrent(() => void this.fallBack()),
     });
   }
 
@@ -78,17 +84,21 @@ export class Receiver {
   }
 
   private follow(message: ServerMessage): void {
+    this.events.onContact(true);
     if (message.type === 'notification') this.events.onNotification(message);
     if (message.type !== 'change') return;
     this.replica.apply(message);
-    this.replica.settleAt(message.updatedAt);
+    if (!message.more) this.replica.settleAt(message.updatedAt);
     this.events.onProgress();
   }
 
   private async goLive(connection: Connection): Promise<void> {
     const hasCaughtUp = await this.catchUp(connection);
     if (this.connection !== connection) return;
-    if (!hasCaughtUp) return this.reconnectLater();
+    if (!hasCaughtUp) {
+      this.stop();
+      return this.reconnectLater();
+    }
     const held = connection.held ?? [];
     connection.held = undefined;
     this.failures = 0;
@@ -103,14 +113,15 @@ export class Receiver {
   /** Without a socket, a catch-up still brings the news, and tells a lost session from a lost signal. */
   private async fallBack(): Promise<void> {
     this.stop();
-    const connection: Connection = (this.connection = { held: undefined });
+    const connection: Connection = { held: undefined };
+    this.connection = connection;
     await this.catchUp(connection);
     if (this.connection === connection) this.reconnectLater();
   }
 
   private reconnectLater(): void {
-    this.stop();
-    this.timer.set(backoffMs(this.failures++), () => this.connect());
+    this.timer.set(backoffMs(this.failures), () => this.connect());
+    this.failures += 1;
   }
 
   private async catchUp(connection: Connection): Promise<boolean> {
@@ -123,7 +134,7 @@ export class Receiver {
       if (reply.kind !== 'ok') {
         const status = reply.kind === 'refused' && reply.status;
         if (status === 401 || status === 403) events.onEnded(status === 401 ? 'signedOut' : 'notMember');
-        else events.onReachability(false);
+        else events.onReachability(false, reply.kind === 'refused' ? reply.message : reply.problem);
         // A page too large for a weak signal would time out for ever.
         if (ports.clock.now() - askedAt >= PAGE_TIMEOUT_MS) this.pageSize = Math.max(MIN_PAGE, this.pageSize >> 2);
         return false;
@@ -131,6 +142,7 @@ export class Receiver {
       replica.clockOffset = Math.round(reply.body.now - (askedAt + ports.clock.now()) / 2);
       const isDone = this.applyPage(reply.body);
       events.onProgress();
+      events.onContact(true);
       events.onReachability(true);
       if (isDone) return true;
     }

@@ -1,7 +1,7 @@
 import {
-  audienceOf,
-  isEntity,
+  ownAudienceOf,
   RecordLayer,
+  withDefaults,
   type Change,
   type EntityName,
   type Fields,
@@ -12,11 +12,12 @@ export interface Held extends Stored {
   updatedAt: number;
 }
 
-const NO_STAMPS = {};
+const AS_SENT = { stamps: {}, history: [], state: 'live', privateTo: null } as const;
 
 export function held(entity: EntityName, id: string, updatedAt: number, fields: Fields<EntityName>): Held {
-  const record: Held = { entity, id, updatedAt, fields, stamps: NO_STAMPS, state: 'live', privateTo: null };
-  return isEntity(record, 'list') ? { ...record, privateTo: audienceOf(record) } : record;
+  const record: Held = { ...AS_SENT, entity, id, updatedAt, fields: withDefaults(entity, fields) };
+  record.privateTo = ownAudienceOf(record);
+  return record;
 }
 
 /** The server's records as far as this phone knows them. */
@@ -26,6 +27,10 @@ export class Replica {
   history: string | undefined;
   /** Where the next catch-up starts. */
   cursor = 0;
+  /** The phone has been shown all that happened up to here. Halfway through a catch-up, it trails the cursor. */
+  settledCursor = 0;
+  /** The `updatedAt` of each record held that is newer than that. */
+  readonly ahead = new Map<string, number>();
   /** Whether the first download has finished. */
   isWhole = false;
   /** The server's clock minus the phone's. */
@@ -43,6 +48,7 @@ export class Replica {
 
   hold(record: Held): void {
     this.records.put(record);
+    if (record.updatedAt > this.settledCursor) this.ahead.set(record.id, record.updatedAt);
     this.newestSeen = Math.max(this.newestSeen, record.updatedAt);
   }
 
@@ -63,9 +69,11 @@ export class Replica {
 
   /** Everything up to this cursor has been applied. */
   settleAt(cursor: number): void {
-    this.cursor = this.floor = Math.max(this.cursor, cursor);
+    this.moveTo(Math.max(this.cursor, cursor));
     this.isWhole = true;
-    for (const [id, updatedAt] of this.removedAt) if (updatedAt <= this.floor) this.removedAt.delete(id);
+    for (const newer of [this.removedAt, this.ahead]) {
+      for (const [id, updatedAt] of newer) if (updatedAt <= this.floor) newer.delete(id);
+    }
   }
 
   startOver(history: string | undefined): void {
@@ -75,7 +83,15 @@ export class Replica {
     }
     this.removedAt.clear();
     this.history = history;
-    this.cursor = this.floor = this.newestSeen = 0;
+    this.ahead.clear();
+    this.moveTo(0);
+    this.newestSeen = 0;
     this.isWhole = false;
+  }
+
+  private moveTo(cursor: number): void {
+    this.cursor = cursor;
+    this.settledCursor = cursor;
+    this.floor = cursor;
   }
 }

@@ -12,15 +12,19 @@ export class SortedGroup<Item extends Ordered> {
   /** The same array until something in it changes. */
   items(): readonly Item[] {
     if (this.changes.size === 0) return this.sorted;
-    const fresh = [...this.changes.values()].filter((item) => item !== undefined).sort(compareOrder);
+    const fresh = [...this.changes.values()].filter((item) => item !== undefined);
+    const lastFirst = fresh.sort(compareOrder).reverse();
     const merged: Item[] = [];
-    let next = 0;
     for (const item of this.sorted) {
       if (this.changes.has(item.id)) continue;
-      for (let early = fresh[next]; early && compareOrder(early, item) < 0; early = fresh[++next]) merged.push(early);
+      for (let early = lastFirst.at(-1); early && compareOrder(early, item) < 0; early = lastFirst.at(-1)) {
+        merged.push(early);
+        lastFirst.pop();
+      }
       merged.push(item);
     }
     this.changes.clear();
-    return (this.sorted = merged.concat(fresh.slice(next)));
+    this.sorted = merged.concat(lastFirst.reverse());
+    return this.sorted;
   }
 }

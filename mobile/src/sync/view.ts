@@ -1,36 +1,39 @@
 import {
   changedFields,
   containerOf,
-  isEntity,
-  progressOf,
-  statusFromSubtasks,
+  findRules,
+  holderOf,
+  isPrivate,
+  isWritable,
+  rulesOf,
+  withHolders,
+  type Derived,
   type EntityName,
-  type Progress,
   type Stored,
   type WithId,
+  type WritableEntity,
 } from '@couples/domain';
-import { isPrivate, type Overlay } from './overlay';
+import type { Overlay } from './overlay';
 import { SortedGroup } from './sorted-group';
 
 /** A record as screens see it. It stays the same object until it changes, so rows can be memoised. */
-export type Shown<E extends EntityName> = WithId<E> & { entity: E; pending: boolean } & (E extends 'task'
-    ? Progress
-    : unknown);
-
+export type Shown<E extends EntityName> = WithId<E> & { entity: E; pending: boolean } & Derived<E>;
 export type AnyShown = { [E in EntityName]: Shown<E> }[EntityName];
+export type WritableShown = Extract<AnyShown, { entity: WritableEntity }>;
 
-/** A group of every task and subtask that belongs on the calendar. */
-export const CALENDAR_TASKS = 'calendarTasks';
+const WITH_KEPT_TEXTS = 'withKeptTexts';
 const NOTHING: readonly never[] = [];
 
-function containerOfShown(record: AnyShown): string {
-  return containerOf({ entity: record.entity, fields: record });
+function holderOfShown(record: AnyShown | undefined): string | undefined {
+  return record && holderOf({ entity: record.entity, fields: record });
 }
 
 function groupsOf(record: AnyShown | undefined): string[] {
   if (!record) return [];
-  const isOnCalendar = record.entity === 'task' && record.dueAt !== null && record.showOnCalendar;
-  return isOnCalendar ? [containerOfShown(record), CALENDAR_TASKS] : [containerOfShown(record)];
+  const container = containerOf({ entity: record.entity, fields: record });
+  const rules = findRules(record.entity);
+  if (!rules || !('keptTexts' in record)) return [container];
+  return [container, ...(rules.groupsOf?.(record) ?? []), ...(record.keptTexts.length > 0 ? [WITH_KEPT_TEXTS] : [])];
 }
 
 /** What the screens read. Its work follows the number of changed records, not the size of the household. */
@@ -41,24 +44,29 @@ export class View {
 
   constructor(private overlay: Overlay) {}
 
-  /** A record whose list or parent has not arrived is kept, but hidden. */
   get<E extends EntityName>(entity: E, id: string | null | undefined): Shown<E> | undefined {
     const record = id ? this.shown.get(id) : undefined;
-    if (record?.entity !== entity) return undefined;
-    if (record.entity === 'task' && record.parentTaskId) {
-      const parent = this.shown.get(record.parentTaskId);
-      if (parent?.entity !== 'task' || !this.shown.has(parent.listId)) return undefined;
-    } else if ('listId' in record && !this.shown.has(record.listId)) return undefined;
-    return record as unknown as Shown<E>;
+    return record?.entity === entity && this.isInPlace(record) ? (record as unknown as Shown<E>) : undefined;
   }
 
-  /** The records in a list or parent, in order. With no container: all lists, members, wishes and so on. */
+  /** The records in a container or another group, in order. With none named: the entity's own pile. */
   within<E extends EntityName>(entity: E, containerId: string = entity): readonly Shown<E>[] {
     return (this.groups.get(containerId)?.items() ?? NOTHING) as unknown as readonly Shown<E>[];
   }
 
+  withKeptTexts(): WritableShown[] {
+    const records = this.groups.get(WITH_KEPT_TEXTS)?.items() ?? NOTHING;
+    return records.filter((record) => this.isInPlace(record)) as WritableShown[];
+  }
+
   isPrivate(id: string): boolean {
     return isPrivate(this.overlay.records, id);
+  }
+
+  /** Private on this phone, by a write that the server has yet to answer. */
+  isPrivateOnceSent(id: string): boolean {
+    const { records, hidingIds } = this.overlay;
+    return this.isPrivate(id) && withHolders(records, id).some((record) => hidingIds.has(record.id));
   }
 
   /** Tells of a record as it changes, before the screens read it. Returns a function that stops. */
@@ -69,17 +77,22 @@ export class View {
 
   refresh(overlay: Overlay, ids: Iterable<string>): void {
     this.overlay = overlay;
-    const relatives = new Set<string>();
+    // What a record shows can come from the one that holds it, and from those inside it.
+    const relatives = new Set<string | undefined>();
     for (const id of ids) {
-      const [old, fresh] = [this.shown.get(id), this.update(id)].map((each) =>
-        each?.entity === 'task' ? each : undefined,
-      );
-      for (const task of [old, fresh]) if (task?.parentTaskId) relatives.add(task.parentTaskId);
-      if (fresh?.total && fresh.listId !== old?.listId) {
-        for (const subtask of overlay.records.childrenOf(id)) relatives.add(subtask.id);
-      }
+      const oldHolder = holderOfShown(this.shown.get(id));
+      const holder = holderOfShown(this.update(id));
+      relatives.add(oldHolder).add(holder);
+      if (holder && holder !== oldHolder) for (const child of overlay.records.childrenOf(id)) relatives.add(child.id);
     }
-    for (const id of relatives) this.update(id);
+    for (const id of relatives) if (id) this.update(id);
+  }
+
+  /** A record whose holder has not arrived is kept, but hidden. */
+  private isInPlace(record: AnyShown): boolean {
+    const chain = withHolders(this.overlay.records, record.id);
+    const outermost = chain.at(-1);
+    return outermost !== undefined && holderOf(outermost) === undefined && chain.every(({ id }) => this.shown.has(id));
   }
 
   private update(id: string): AnyShown | undefined {
@@ -101,21 +114,7 @@ export class View {
 
   private present(record: Stored): AnyShown {
     const { id, entity, fields } = record;
-    const pending = this.overlay.pendingIds.has(id);
-    if (!isEntity(record, 'task')) return { ...fields, id, entity, pending } as AnyShown;
-    // A transaction can arrive in pieces, so a parent's status and a subtask's list come from what is here.
-    const parent = this.overlay.records.get(record.fields.parentTaskId ?? '');
-    const { listId } = isEntity(parent, 'task') ? parent.fields : record.fields;
-    const children = this.overlay.records.childrenOf(id) as Stored<'task'>[];
-    const subtasks = children.filter(({ state }) => state === 'live').map((subtask) => subtask.fields);
-    return {
-      ...record.fields,
-      ...statusFromSubtasks(subtasks),
-      ...progressOf(subtasks),
-      listId,
-      id,
-      entity: 'task',
-      pending,
-    };
+    const derived = isWritable(record) ? rulesOf(record.entity).present?.(this.overlay.records, record) : undefined;
+    return { ...fields, ...derived, id, entity, pending: this.overlay.pendingIds.has(id) } as AnyShown;
   }
 }

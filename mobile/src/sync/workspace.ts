@@ -1,30 +1,23 @@
-import {
-  changedFields,
-  fieldsSchemas,
-  idsNamedBy,
-  parseOrRefuse,
-  Refusal,
-  type Change,
-  type Gesture,
-  type NotificationMessage,
-  type RecordEdit,
-  type Stored,
-} from '@couples/domain';
+import { changedFields, type Gesture, type NotificationMessage, type WriteAnswer } from '@couples/domain';
 import { createStore } from 'zustand/vanilla';
 import { Cache } from './cache';
+import { Editor, type Applied, type SubmitOptions } from './editor';
 import type { Glance } from './glance';
-import { Outbox, type QueuedWrite } from './outbox';
-import { Overlay } from './overlay';
+import { LocalCopy } from './local-copy';
 import { Pacer } from './pacer';
 import type { Identity, SyncPorts } from './ports';
+import { Outbox } from './queue/outbox';
+import { QueueStorage } from './queue/queue-storage';
+import type { QueuedWrite, Refused } from './queue/queued-write';
+import { Sender } from './queue/sender';
 import { Receiver, type Ending } from './receiver';
+import { Refusals } from './refusals';
 import { Replica } from './replica';
-import { reversalsOf } from './reversal';
-import { Sender } from './sender';
 import { removeUnder, workspacePrefix } from './storage-keys';
 import { Timer } from './timer';
-import { View } from './view';
-import { nameOf } from './write-wording';
+import type { View } from './view';
+
+export type { Applied };
 
 const SAVE_DELAY_MS = 200;
 
@@ -35,16 +28,14 @@ export interface SyncState {
   isWhole: boolean;
   canReceive: boolean;
   canSend: boolean;
+  /** Why not, when the server is there and the reason is known. */
+  receiveProblem?: string;
+  sendProblem?: string;
   /** False while storage is too full to hold the queue. */
   canSave: boolean;
   waiting: number;
   refused: number;
   ended?: Ending;
-}
-
-export interface Applied {
-  edits: RecordEdit[];
-  undo(): void;
 }
 
 /** One user's copy of one household: shows writes at once, sends them, and follows the server. */
@@ -60,17 +51,18 @@ export class Workspace {
   }));
   readonly view: View;
   readonly outbox: Outbox;
+  readonly refusals: Refusals;
 
   private readonly replica: Replica;
   private readonly cache: Cache;
+  private readonly copy: LocalCopy;
+  private readonly editor: Editor;
   private readonly sender: Sender;
   private readonly receiver: Receiver;
   private readonly saveTimer: Timer;
   private readonly pacer: Pacer;
-  private readonly staleIds = new Set<string>();
   private readonly unheard: NotificationMessage[] = [];
   private notify: ((message: NotificationMessage) => void) | undefined;
-  private overlay: Overlay;
   private isStopped = false;
 
   constructor(
@@ -79,30 +71,39 @@ export class Workspace {
   ) {
     const prefix = workspacePrefix(identity);
     this.saveTimer = new Timer(ports.clock);
-    this.pacer = new Pacer(ports.clock, () => this.replay());
+    this.pacer = new Pacer(ports.clock, () => this.copy.replay());
     this.replica = new Replica((id) => {
-      this.staleIds.add(id);
+      this.copy.noteChange(id);
       this.cache.noteChange(id);
     });
     this.cache = new Cache(ports, prefix, this.replica);
-    this.overlay = new Overlay(this.replica.records, identity.userId);
-    this.view = new View(this.overlay);
-    this.outbox = new Outbox(ports.storage, prefix, {
-      makeRoom: () => this.cache.drop(),
-      onSaved: (canSave) => this.report({ canSave }),
+    this.outbox = new Outbox(
+      new QueueStorage(ports.storage, prefix, {
+        makeRoom: () => this.cache.drop(),
+        onSaved: (canSave) => this.report({ canSave }),
+      }),
+    );
+    this.copy = new LocalCopy(this.replica, this.outbox, identity.userId, () => this.reportView());
+    this.view = this.copy.view;
+    this.editor = new Editor(this.copy, this.outbox, {
+      now: () => this.now(),
+      newId: () => this.newId(),
+      onQueued: () => this.sender.nudge(),
     });
+    this.refusals = new Refusals(this.editor, this.copy, this.outbox);
     this.sender = new Sender(ports, identity.householdId, this.outbox, {
-      onAnswered: (entry, changes) => this.takeAnswer(entry, changes),
-      onRefused: (entry, status, message) => this.takeRefusal(entry, status, message),
-      onReachability: (canSend) => this.report({ canSend }),
+      onAnswered: (entry, answer) => this.takeAnswer(entry, answer),
+      onRefused: (entry, refused) => this.takeRefusal(entry, refused),
+      onReachability: (canSend, sendProblem) => this.report({ canSend, sendProblem }),
       onSignedOut: () => this.end('signedOut'),
     });
     this.receiver = new Receiver(ports, identity.householdId, this.replica, {
       onProgress: () => this.absorb(),
       onNotification: (message) => this.passOn(message),
-      onReachability: (canReceive) => {
+      onContact: (isInTouch) => this.sender.setInTouch(isInTouch),
+      onReachability: (canReceive, receiveProblem) => {
         if (canReceive && !this.store.getState().canReceive) this.sender.nudge();
-        this.report({ canReceive });
+        this.report({ canReceive, receiveProblem });
       },
       onEnded: (ending) => this.end(ending),
     });
@@ -111,8 +112,9 @@ export class Workspace {
   /** Resolves once the stored copy shows, without waiting for the network. */
   async open(): Promise<void> {
     await Promise.all([this.cache.load(), this.outbox.load()]);
-    for (const { id } of this.replica.records.own()) this.staleIds.add(id);
-    this.replay();
+    for (const { id } of this.replica.records.own()) this.copy.noteChange(id);
+    this.editor.adoptQueue();
+    this.copy.replay();
     this.reconnect();
   }
 
@@ -120,7 +122,8 @@ export class Workspace {
   async wake(): Promise<void> {
     this.reconnect();
     await this.outbox.load();
-    this.replay();
+    this.editor.adoptQueue();
+    this.copy.replay();
     this.sender.nudge();
   }
 
@@ -128,7 +131,9 @@ export class Workspace {
   onNotification(listener: (message: NotificationMessage) => void): () => void {
     this.notify = listener;
     for (const message of this.unheard.splice(0)) listener(message);
-    return () => (this.notify = undefined);
+    return () => {
+      this.notify = undefined;
+    };
   }
 
   /** The server's time, as nearly as this phone knows it. */
@@ -142,51 +147,37 @@ export class Workspace {
 
   /** For an edit that begins now and is submitted later: of this record, or of something to go inside it. */
   glance(id: string): Glance {
-    return { wasPrivate: this.view.isPrivate(id) };
+    return this.copy.glance([id]);
   }
 
   /** Shows a write at once and queues it, or throws a Refusal. */
-  submit(unchecked: Gesture, options: { restores?: Stored[]; glance?: Glance } = {}): Applied {
-    const gesture = checked(unchecked);
-    const editedAt = Math.max(this.now(), this.replica.newestSeen + 1, this.outbox.latestEditedAt + 1);
-    const ids = idsNamedBy(gesture);
-    const subject = ids.length === 1 ? nameOf(this.overlay.records.get(ids[0] ?? '')?.fields) : undefined;
-    const entry: QueuedWrite = {
-      key: this.newId(),
-      write: { ...gesture, editedAt },
-      subject,
-      restores: options.restores,
-    };
-
-    const { edits, isPrivate } = this.overlay.applyNew(entry);
-    if (isPrivate || options.glance?.wasPrivate) entry.write.private = true;
-    this.outbox.add(entry);
-    this.sender.nudge();
-    this.show([...ids, ...edits.map(({ after }) => after.id)]);
-    return {
-      edits,
-      undo: () => {
-        for (const reversal of reversalsOf(gesture, edits)) this.submit(reversal.gesture, reversal);
-      },
-    };
+  submit(gesture: Gesture, options?: SubmitOptions): Applied {
+    return this.editor.submit(gesture, options);
   }
 
   /** For text whose field may be gone by now: a refusal is kept with the text, like one from the server. */
   submitOrKeep(gesture: Gesture, glance?: Glance): void {
-    try {
-      this.submit(gesture, { glance });
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      this.takeRefusal({ key: this.newId(), write: { ...gesture, editedAt: this.now() } }, error.status, error.message);
-    }
+    this.refusals.submitOrKeep(gesture, glance);
   }
 
-  /** Gives up on a stuck write, or dismisses a refused one. */
-  discard(key: string): void {
-    const wasHead = this.outbox.head?.key === key;
-    this.outbox.discard(key);
-    this.replay();
-    if (wasHead) this.sender.restart();
+  /** The waiting writes that apply now, and would not without these. */
+  dependentsOf(keys: readonly string[]): QueuedWrite[] {
+    const [whole, without] = [this.copy.overlayOf([]), this.copy.overlayOf([])];
+    const dependents: QueuedWrite[] = [];
+    for (const entry of this.outbox.pending()) {
+      const applies = whole.replay(entry) !== undefined;
+      if (keys.includes(entry.key)) continue;
+      const wouldApply = without.replay(entry) !== undefined;
+      if (applies && !wouldApply) dependents.push(entry);
+    }
+    return dependents;
+  }
+
+  /** Gives up on waiting writes. */
+  discard(keys: readonly string[]): void {
+    const wasUnderWay = keys.includes(this.outbox.head?.key ?? '');
+    this.editor.discard(keys);
+    if (wasUnderWay) this.reconnect();
   }
 
   save(): Promise<void> {
@@ -221,28 +212,28 @@ export class Workspace {
     this.sender.restart();
   }
 
-  private takeAnswer({ key }: QueuedWrite, changes: Change[]): void {
+  private takeAnswer(entry: QueuedWrite, { changes, refused = [] }: WriteAnswer): void {
     for (const change of changes) this.replica.apply(change);
-    this.outbox.markAnswered(key);
+    this.outbox.markAnswered(entry.key);
+    this.refusals.takeParts(entry, refused);
     this.absorb();
   }
 
-  private takeRefusal({ key, write, subject }: QueuedWrite, status: number, refusal: string): void {
-    // A record that has gone private leaves nothing behind but what this user typed.
-    this.outbox.markRefused({ key, write, refusal, subject: status === 404 ? undefined : subject });
+  private takeRefusal(entry: QueuedWrite, refused: Refused): void {
+    this.refusals.take(entry, refused);
     this.absorb();
   }
 
   private passOn(message: NotificationMessage): void {
     // It is worded from the view, which may still be gathering the changes that it speaks of.
-    if (this.staleIds.size > 0) this.replay();
+    if (this.copy.isStale) this.copy.replay();
     if (this.notify) this.notify(message);
     else this.unheard.push(message);
   }
 
   private end(ending: Ending): void {
     void this.close();
-    this.replay();
+    this.copy.replay();
     this.report({ ended: ending });
   }
 
@@ -251,21 +242,7 @@ export class Workspace {
     this.pacer.request(this.outbox.size);
   }
 
-  private replay(): void {
-    const old = this.overlay;
-    this.overlay = new Overlay(this.replica.records, this.identity.userId);
-    for (const entry of this.outbox.pending()) this.overlay.replay(entry);
-    for (const { records, pendingIds } of [old, this.overlay]) {
-      for (const { id } of records.own()) this.staleIds.add(id);
-      for (const id of pendingIds) this.staleIds.add(id);
-    }
-    const ids = [...this.staleIds];
-    this.staleIds.clear();
-    this.show(ids);
-  }
-
-  private show(ids: string[]): void {
-    this.view.refresh(this.overlay, ids);
+  private reportView(): void {
     this.store.setState(({ revision }) => ({
       revision: revision + 1,
       isWhole: this.replica.isWhole,
@@ -277,13 +254,4 @@ export class Workspace {
   private report(news: Partial<SyncState>): void {
     if (changedFields(this.store.getState(), news).length > 0) this.store.setState(news);
   }
-}
-
-function checked(gesture: Gesture): Gesture {
-  if (gesture.op === 'step') return gesture;
-  const schemas = fieldsSchemas(gesture.entity);
-  return {
-    ...gesture,
-    fields: parseOrRefuse(gesture.op === 'create' ? schemas.create : schemas.patch, gesture.fields),
-  };
 }

@@ -7,3 +7,5 @@ export function othersIn({ view, identity }: Workspace): string {
   const others = activeMembers(view).filter(({ id }) => id !== identity.userId);
   return listed(others.map(({ displayName }) => displayName)) || 'Anyone who joins';
 }
+
+export const PRIVATE_ONCE_SENT = 'It will be private once sent';

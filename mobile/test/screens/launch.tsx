@@ -49,7 +49,7 @@ export async function openTab(name: string) {
 
 /** Starts the app as Ana, in a household that `fill` has added to. */
 export async function launch(fill: (add: (entity: Gesture['entity'], fields: object) => string) => void = () => {}) {
-  const draft = new Draft(new RecordLayer(), { userId: ANA, stamp: Date.now(), spareId: '' });
+  const draft = new Draft(new RecordLayer(), { userId: ANA, stamp: Date.now() });
   let count = 0;
   function add(entity: Gesture['entity'], fields: object, id = randomUUID()) {
     const order = entity === 'task' ? { order: ++count } : {};

@@ -1,8 +1,9 @@
+import { stepWish } from '../../src/screens/wishes/wish-edits';
 import { DAY_MS } from '@couples/domain';
 import { expect, it } from 'vitest';
 import { Database } from '../../../backend/src/database/database.ts';
 import { moveTask } from '../../src/screens/tasks/task-edits';
-import { createRecord, deleteRecords, patchRecords, stepWish } from '../../src/sync/edits';
+import { createRecord, deleteRecords, patchRecords } from '../../src/sync/edits';
 import { server, twoPhones } from './support/two-phones';
 
 const numbered = (count: number, name = 'Task') => Array.from({ length: count }, (_, n) => `${name} ${n}`);
@@ -111,7 +112,9 @@ it('goes on past a refused write, and shows it with its text, also after a resta
   await a.reconnect();
   await a.phone.relaunch();
   expect(b.titles()).toEqual(['Before', 'After']);
-  expect(a.told()).toEqual([{ action: 'Edit “Doomed”', text: 'Long thoughts', reason: 'This task was deleted' }]);
+  expect(a.told()).toEqual([
+    { action: 'Edit “Doomed”', place: 'To do', text: 'Long thoughts', reason: 'This task was deleted' },
+  ]);
 });
 
 it('keeps the queue through a 401 for the same user, and from any other', async () => {
@@ -156,7 +159,9 @@ it('takes a list that went private out of the partner’s storage, and tells the
   expect(b.storedText()).toContain('Surprise party');
   await b.reconnect();
   expect(b.storedText()).not.toMatch(/Surprise party|To do/);
-  expect(b.told()).toEqual([{ action: 'Edit task', text: 'My words', reason: 'This task is no longer available' }]);
+  expect(b.told()).toEqual([
+    { action: 'Edit task', place: '', text: 'My words', reason: 'This task is no longer available' },
+  ]);
 });
 
 it('keeps a secret from the partner when the move to a private list loses', async () => {
@@ -211,7 +216,7 @@ it('lets the user discard a stuck write, and sends the rest', async () => {
   a.cut(503);
   a.add('Stuck', 'Fine');
   await wait();
-  a.workspace.discard(a.workspace.outbox.head!.key);
+  a.workspace.discard([a.workspace.outbox.head!.key]);
   await a.reconnect();
   expect([a.titles(), b.titles()]).toEqual([['Fine'], ['Fine']]);
 });
@@ -254,6 +259,6 @@ it('tells the loser of two claims at once', async () => {
   for (const rival of [b, c]) stepWish(rival.workspace, wish, 'claim');
   await wait();
   expect([...b.told(), ...c.told()]).toEqual([
-    { action: 'Claim “Tea”', text: '', reason: 'This wish is already claimed' },
+    { action: 'Claim “Tea”', place: '', text: '', reason: 'This wish is already claimed' },
   ]);
 });

@@ -6,8 +6,8 @@ import { Client, signIn } from '../../../backend/test/support/client.ts';
 import { startTestServer } from '../../../backend/test/support/server.ts';
 import { POSTGRES_URL, queryPostgres, scratchStore } from '../../../backend/test/support/storage.ts';
 import { createApiClient } from '../../src/services/api-client';
-import { callFor } from '../../src/sync/sender';
-import { describeWrite } from '../../src/sync/write-wording';
+import { callFor } from '../../src/sync/queue/sender';
+import { describeWrites } from '../../src/utils/write-wording';
 import { contentsOf } from './support/contents';
 import { MemoryStorage } from './support/memory-storage';
 import { onlineWorkspace } from './support/online-workspace';
@@ -34,7 +34,7 @@ it.each(readdirSync(FIXTURES))('opens the database, cache and queue that release
   const phone = onlineWorkspace(a, new MemoryStorage(new Map(storage)));
   await phone.open();
   expect(contentsOf(phone.view)).toMatchObject(shown);
-  expect(phone.outbox.refusals().map(describeWrite)).toMatchObject([{ text: 'Refused' }]);
+  expect(phone.outbox.refusals().map((entry) => describeWrites([entry]))).toMatchObject([{ text: 'Refused' }]);
   await expect.poll(() => phone.store.getState()).toMatchObject({ waiting: 0, refused: 1 });
   await phone.close();
   expect((await b.all('task')).map(({ title }: { title: string }) => title)).toEqual(

@@ -1,6 +1,7 @@
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../../../backend/test/support/server.ts';
 import { simulate } from './simulation/simulate';
+import type { Sabotage } from './simulation/stage';
 
 // SEEDS=1-1000 runs a range, and SEEDS=37 replays one.
 const [first, last = first] = (process.env.SEEDS ?? '1-12').split('-').map(Number);
@@ -12,8 +13,7 @@ const server = await freshServer();
 afterAll(server.stop);
 
 it.each(seeds)('keeps every promise through faults (replay with SEEDS=%i npm run simulate)', async (seed) => {
-  const phones = await simulate(server, seed);
-  expect(phones.flatMap(({ writes }) => writes).length).toBeGreaterThan(10);
+  expect((await simulate(server, seed)).length).toBeGreaterThan(10);
 });
 
 it('replays a seed exactly', async () => {
@@ -22,14 +22,30 @@ it('replays a seed exactly', async () => {
   expect(await simulate(servers[0], 7)).toEqual(await simulate(servers[1], 7));
 });
 
+/** The server then treats a write as release 0.1.0 did. */
+const dropBase: Sabotage = (request) => {
+  if (request.data) request.data = JSON.stringify({ ...JSON.parse(request.data), base: undefined });
+};
+
 it.each([
   ['idempotency keys', /once/, (request) => request.headers.delete('Idempotency-Key')],
-  ['the private mark', /typed in private/, (request) => (request.data = request.data?.replace(',"private":true', ''))],
-] as [string, RegExp, Parameters<typeof simulate>[2]][])('fails without %s', async (_name, fault, sabotage) => {
-  const own = await freshServer();
-  onTestFinished(own.stop);
-  const run = async () => {
-    for (let seed = 1; seed <= 200; seed++) await simulate(own, seed, sabotage);
-  };
-  await expect(run()).rejects.toThrow(fault);
-});
+  [
+    'the private mark',
+    /meant to be private/,
+    (request) => (request.data = request.data?.replace(',"private":true', '')),
+  ],
+  ['a base, by losing text', /is lost/, dropBase],
+  ['a base, by leaking text', /meant to be private/, dropBase],
+] as [string, RegExp, Sabotage][])(
+  'fails without %s',
+  async (_name, fault, sabotage) => {
+    const own = await freshServer();
+    onTestFinished(own.stop);
+    let failure = '';
+    for (let seed = 1; seed <= 200 && !fault.test(failure); seed++) {
+      failure = await simulate(own, seed, sabotage).then(String, String);
+    }
+    expect(failure).toMatch(fault);
+  },
+  300_000,
+);

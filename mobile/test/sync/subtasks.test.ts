@@ -112,7 +112,9 @@ it('leaves no orphan under a deleted parent, and shows its author the text', asy
   await wait();
   await b.reconnect();
   expect([await a.client.all('task'), tasksOf(b.workspace.view)]).toEqual([[], []]);
-  expect(b.told()).toEqual([{ action: 'Add task', text: 'Hire a van', reason: 'The parent task was deleted' }]);
+  expect(b.told()).toEqual([
+    { action: 'Add “Hire a van”', place: 'To do › Job', text: 'Hire a van', reason: 'The parent task was deleted' },
+  ]);
 });
 
 it('keeps six steps added quickly over a slow link in typed order, also after a restart', async () => {

@@ -86,7 +86,8 @@ export class Subscription {
     }
     for (let more = head > this.position; more && peer.isOpen;) {
       const page = await sources.feed.page(this.viewer, this.position, LIMITS.changesPerPage);
-      for (const change of page.changes) peer.send(change);
+      const last = page.more ? undefined : page.changes.at(-1);
+      for (const change of page.changes) peer.send(change === last ? change : { ...change, more: true });
       this.position = page.cursor;
       more = page.more;
     }

@@ -5,11 +5,12 @@ import {
   idsSchema,
   instantSchema,
   writeEnvelope,
+  writeKeySchema,
   type Viewer,
   type WritableEntity,
   type WriteAnswer,
 } from '@couples/domain';
-import { Body, Controller, Delete, Param, Patch, Post, Query, type Type } from '@nestjs/common';
+import { Body, Controller, Delete, HttpCode, Param, Patch, Post, Query, type Type } from '@nestjs/common';
 import { z } from 'zod';
 import { IdempotencyKey, Member } from '../../auth/caller.ts';
 import { InHousehold, SyncedWrite } from '../../http/route-docs.ts';
@@ -28,6 +29,7 @@ export function collectionController(entity: WritableEntity): Type {
   const createBody = z.strictObject({ id: idSchema, fields: fields.create, ...writeEnvelope });
   const patchBody = z.strictObject({ fields: fields.patch, ...writeEnvelope });
   const patchManyBody = patchBody.extend({ ids: idsSchema });
+  const takeBackBody = z.strictObject({ of: writeKeySchema, ids: idsSchema.default([]), ...writeEnvelope });
 
   @InHousehold(collection)
   @Controller(`households/:h/${collection}`)
@@ -45,7 +47,7 @@ export function collectionController(entity: WritableEntity): Type {
     }
 
     @Patch(':id')
-    @SyncedWrite(`Edits one ${label}; {deleted: false} is Undo`)
+    @SyncedWrite(`Edits one ${label}; {deleted: false} restores it`)
     patch(
       @Member() viewer: Viewer,
       @IdempotencyKey() key: string | undefined,
@@ -74,6 +76,17 @@ export function collectionController(entity: WritableEntity): Type {
       @Query({ schema: deleteQuery }) { editedAt }: z.infer<typeof deleteQuery>,
     ): Promise<WriteAnswer> {
       return this.path.submit(viewer, key, { op: 'patch', entity, id, fields: { deleted: true }, editedAt });
+    }
+
+    @Post('take-back')
+    @HttpCode(200)
+    @SyncedWrite('Undoes the caller’s earlier write, named by its Idempotency-Key')
+    takeBack(
+      @Member() viewer: Viewer,
+      @IdempotencyKey() key: string | undefined,
+      @Body({ schema: takeBackBody }) body: z.infer<typeof takeBackBody>,
+    ): Promise<WriteAnswer> {
+      return this.path.submit(viewer, key, { op: 'takeBack', entity, ...body });
     }
   }
 

@@ -1,5 +1,4 @@
-import { Draft, isNews, publish, type Published, type RecordEdit } from '@couples/domain';
-import { randomUUID } from 'node:crypto';
+import { Draft, isNews, keepPlace, publish, type Base, type Published, type RecordEdit } from '@couples/domain';
 import type { Transaction } from '../../database/database.ts';
 import { saveRecords } from '../record-table.ts';
 import { RecordLoader } from './record-loader.ts';
@@ -17,6 +16,8 @@ export interface Revision {
   userId: string;
   /** When it was made, if not now. */
   editedAt?: number;
+  key?: string;
+  base?: Base;
   /** The records that it names. */
   ids?: readonly string[];
   /** Other records that its rules will probably read. */
@@ -34,10 +35,11 @@ export class LockedHousehold {
   ) {}
 
   /** Returns every record that the revision named or changed. A refusal is thrown before anything is stored. */
-  async revise({ userId, editedAt = Infinity, ids = [], relatedIds = [], rules }: Revision): Promise<Published[]> {
+  async revise(revision: Revision): Promise<Published[]> {
+    const { userId, editedAt = Infinity, key, base, ids = [], relatedIds = [], rules } = revision;
     const from = this.cursor;
     const firstUpdatedAt = Math.max(Date.now(), from + 1);
-    const context = { userId, stamp: Math.min(editedAt, firstUpdatedAt), spareId: randomUUID() };
+    const context = { userId, stamp: Math.min(editedAt, firstUpdatedAt), key, base, position: firstUpdatedAt };
     const loader = new RecordLoader(this.transaction, this.id);
     const touched = await loader.evaluate([...ids, ...relatedIds], () => {
       const draft = new Draft(loader, context);
@@ -50,7 +52,7 @@ export class LockedHousehold {
     for (const edit of touched) {
       const old = loader.get(edit.after.id);
       const isQuiet = old && !isNews(edit);
-      const after = isQuiet ? { ...old, ...edit.after } : publish(edit.after, old, firstUpdatedAt + edits.length);
+      const after = isQuiet ? keepPlace(edit.after, old) : publish(edit.after, old, firstUpdatedAt + edits.length);
       if (!isQuiet) edits.push({ before: old, after });
       saved.set(after.id, after);
     }

@@ -1,8 +1,13 @@
-import { Refusal, type RefusalStatus } from '@couples/domain';
+import { Refusal, type RefusalReason, type RefusalStatus, type RefusedPart } from '@couples/domain';
 import type { Sql } from '../../database/sql.ts';
 
-/** What a write came to: the ids of its records, never their content, or its refusal. */
-export type Outcome = { ids: string[] } | { status: RefusalStatus; message: string };
+/** What a write came to: the ids of its records, and never their content. */
+export interface Success {
+  ids: string[];
+  refused?: RefusedPart[];
+}
+
+type Outcome = Success | { status: RefusalStatus; message: string; reason?: RefusalReason };
 
 export interface Writer {
   userId: string;
@@ -22,6 +27,12 @@ export async function readWriter(sql: Sql, userId: string, key: string | undefin
   return row?.outcome ? { ...row, earlier: JSON.parse(row.outcome) as Outcome } : row;
 }
 
+/** The records that an earlier write named or changed. */
+export async function idsWrittenBy(sql: Sql, userId: string, key: string): Promise<string[]> {
+  const outcome = (await readWriter(sql, userId, key))?.earlier;
+  return outcome && 'ids' in outcome ? outcome.ids : [];
+}
+
 /**
  * Does the work unless this is a repeat. A refusal is returned and not thrown, so that its receipt commits;
  * the work must therefore refuse before it stores anything.
@@ -30,20 +41,20 @@ export async function onceOnly(
   sql: Sql,
   writer: Writer,
   key: string | undefined,
-  work: () => Promise<string[]>,
-): Promise<string[] | Refusal> {
+  work: () => Promise<Success>,
+): Promise<Success | Refusal> {
   let outcome = writer.earlier;
   if (!outcome) {
     try {
-      outcome = { ids: await work() };
+      outcome = await work();
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      outcome = { status: error.status, message: error.message };
+      outcome = { status: error.status, message: error.message, reason: error.reason };
     }
     const receipt = [writer.userId, key ?? null, JSON.stringify(outcome)];
     if (key) await sql.send('INSERT INTO receipts ("userId", key, outcome) VALUES (?, ?, ?)', receipt);
   }
-  return 'ids' in outcome ? outcome.ids : new Refusal(outcome.status, outcome.message);
+  return 'ids' in outcome ? outcome : new Refusal(outcome.status, outcome.message, outcome.reason);
 }
 
 export function unlessRefused<T>(result: T | Refusal): T {

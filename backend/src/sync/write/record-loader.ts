@@ -1,4 +1,4 @@
-import { containerOf, RecordLayer, Refusal, type Published, type RecordSource, type Stored } from '@couples/domain';
+import { holderOf, RecordLayer, Refusal, type Published, type RecordSource, type Stored } from '@couples/domain';
 import type { Sql } from '../../database/sql.ts';
 import { readRecords } from '../record-table.ts';
 
@@ -58,6 +58,6 @@ export class RecordLoader implements RecordSource {
     for (const id of ids) this.askedIds.add(id);
     for (const id of containerIds) this.askedContainers.add(id);
     for (const record of records) this.loaded.put(record);
-    this.likelyIds = records.filter(({ fields }) => 'listId' in fields).map(containerOf);
+    this.likelyIds = records.flatMap((record) => holderOf(record) ?? []);
   }
 }

@@ -1,10 +1,12 @@
 import {
   applyWrite,
   changesFor,
+  fieldsSetBy,
   ID_IN_USE,
   idsNamedBy,
   Refusal,
   type Published,
+  type RefusedPart,
   type Viewer,
   type Write,
   type WriteAnswer,
@@ -15,10 +17,10 @@ import { notMember, viewerOf } from '../../auth/caller.ts';
 import { Database, type Transaction } from '../../database/database.ts';
 import { isIdInOtherHousehold, readRecords } from '../record-table.ts';
 import { LockedHousehold, type Commit } from './locked-household.ts';
-import { onceOnly, readWriter, unlessRefused } from './receipts.ts';
+import { idsWrittenBy, onceOnly, readWriter, unlessRefused } from './receipts.ts';
 
 function idsMentionedIn(write: Write): string[] {
-  const fields = write.op === 'step' ? [] : Object.entries(write.fields);
+  const fields = Object.entries(fieldsSetBy(write));
   return fields.flatMap(([name, value]) => (name.endsWith('Id') && typeof value === 'string' ? [value] : []));
 }
 
@@ -50,21 +52,28 @@ export class WritePath {
       const viewer = viewerOf(writer, householdId);
 
       let records: Published[] | undefined;
-      const ids = await onceOnly(transaction, writer, key, async () => {
+      const outcome = await onceOnly(transaction, writer, key, async () => {
         if (write.op === 'create' && (await isIdInOtherHousehold(transaction, householdId, write.id))) {
           throw new Refusal(409, ID_IN_USE);
         }
+        const undoneIds = write.op === 'takeBack' ? await idsWrittenBy(transaction, userId, write.of) : [];
+        let refused: RefusedPart[] = [];
         records = await household.revise({
           userId,
           editedAt: write.editedAt,
+          key,
+          base: write.base,
           ids: idsNamedBy(write),
-          relatedIds: idsMentionedIn(write),
-          rules: (draft) => applyWrite(draft, write),
+          relatedIds: [...idsMentionedIn(write), ...undoneIds],
+          rules(draft) {
+            refused = applyWrite(draft, write, undoneIds);
+          },
         });
-        return records.map(({ id }) => id);
+        return { ids: records.map(({ id }) => id), refused: refused.length > 0 ? refused : undefined };
       });
-      if (ids instanceof Refusal) return ids;
-      return { changes: changesFor(records ?? (await readRecords(transaction, householdId, ids)), viewer) };
+      if (outcome instanceof Refusal) return outcome;
+      records ??= await readRecords(transaction, householdId, outcome.ids);
+      return { changes: changesFor(records, viewer), refused: outcome.refused };
     });
     return unlessRefused(result);
   }

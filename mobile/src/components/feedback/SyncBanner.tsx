@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSyncState, useWorkspace } from '../../hooks/useWorkspace';
 import { useIsOnline } from '../../services/connectivity';
 import type { SyncState } from '../../sync/workspace';
-import { describeWrite } from '../../sync/write-wording';
+import { describeWrites } from '../../utils/write-wording';
 import type { IconName } from '../../theme/icons';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
@@ -45,7 +45,7 @@ export function SyncBanner(): ReactNode {
   const refusal = useSyncState(({ refused }) => {
     const latest = refused > 0 ? outbox.refusals().at(-1) : undefined;
     if (!latest) return undefined;
-    const { action, text } = describeWrite(latest);
+    const { action, text } = describeWrites([latest]);
     return `${counted(refused, 'edit')} not saved. ${latest.refusal}: ${text ? `“${text}”` : action}`;
   });
   return (

@@ -1,4 +1,4 @@
-import { agendaBetween, monthGrid } from '@couples/domain';
+import { agendaBetween, monthGrid, CALENDAR_TASKS } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
@@ -10,7 +10,7 @@ import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useToday } from '../../hooks/useNow';
 import { useRecords, useViewList } from '../../hooks/useWorkspace';
 import { formatDate, REGION } from '../../services/region';
-import { CALENDAR_TASKS, type Shown, type View } from '../../sync/view';
+import type { Shown, View } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { AgendaRow, type Entry } from './components/AgendaRow';
 

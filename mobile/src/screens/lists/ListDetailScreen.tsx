@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/basics/Button';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { KeptTexts } from '../../components/feedback/KeptTexts';
 import { AutoSaveField } from '../../components/forms/AutoSaveField';
 import { Card, CardRow } from '../../components/layout/Card';
 import { FormScroll } from '../../components/layout/FormScroll';
 import { StackScreen } from '../../components/layout/Screen';
-import { useMemberName, useRecord, useWorkspace } from '../../hooks/useWorkspace';
+import { useMemberName, useRecord, useView, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { confirm } from '../../stores/dialogs';
-import { attempt } from '../../stores/toasts';
+import { attempt, attemptWithUndo } from '../../stores/toasts';
 import { deleteRecords, patchRecords } from '../../sync/edits';
 import type { Shown } from '../../sync/view';
 import type { Workspace } from '../../sync/workspace';
@@ -26,6 +27,7 @@ function contentsOf({ view }: Workspace, list: Shown<'list'>): string {
 function askToSetSharing(workspace: Workspace, list: Shown<'list'>, shared: boolean): void {
   const [others, contents] = [othersIn(workspace), contentsOf(workspace, list)];
   const unassigned = list.kind === 'task' ? ' Tasks assigned to them become unassigned.' : '';
+  const glance = workspace.glance(list.id);
   confirm({
     title: shared ? 'Share this list?' : 'Make this list private?',
     message: shared
@@ -33,7 +35,20 @@ function askToSetSharing(workspace: Workspace, list: Shown<'list'>, shared: bool
       : `${others} will lose sight of ${contents}, including what they added.${unassigned}`,
     action: shared ? 'Share list' : 'Make private',
     isSafe: true,
-    onConfirm: () => attempt(() => patchRecords(workspace, 'list', [list.id], { shared })),
+    onConfirm: () => attempt(() => patchRecords(workspace, 'list', [list.id], { shared }, glance)),
+  });
+}
+
+function askToDelete(workspace: Workspace, list: Shown<'list'>, beforeDeleting: () => void): void {
+  const glance = workspace.glance(list.id);
+  confirm({
+    title: 'Delete this list?',
+    message: `${contentsOf(workspace, list)} will be deleted${list.shared ? ' for everyone' : ''}.`,
+    action: 'Delete list',
+    onConfirm() {
+      beforeDeleting();
+      attemptWithUndo(`Deleted “${list.name}”`, () => deleteRecords(workspace, 'list', [list.id], glance));
+    },
   });
 }
 
@@ -41,26 +56,21 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
   const workspace = useWorkspace();
   const list = useRecord('list', route.params.id);
   const owner = useMemberName(list?.ownerId);
+  const isPending = useView((view) => view.isPrivateOnceSent(route.params.id));
   if (!list) return <GoneScreen title="List" canBePrivate />;
-
-  const askToDelete = (): void =>
-    confirm({
-      title: 'Delete this list?',
-      message: `${contentsOf(workspace, list)} will be deleted${list.shared ? ' for everyone' : ''}.`,
-      action: 'Delete list',
-      onConfirm() {
-        navigation.goBack();
-        attempt(() => deleteRecords(workspace, 'list', [list.id]));
-      },
-    });
 
   return (
     <StackScreen title="List">
       <FormScroll>
         <AutoSaveField record={list} name="name" label="List name" />
+        <KeptTexts entity="list" id={list.id} />
         <Card>
           {list.ownerId === workspace.identity.userId ? (
-            <SharingSwitch isShared={list.shared} onChange={(shared) => askToSetSharing(workspace, list, shared)} />
+            <SharingSwitch
+              isShared={list.shared}
+              isPending={isPending}
+              onChange={(shared) => askToSetSharing(workspace, list, shared)}
+            />
           ) : (
             <CardRow
               icon="users"
@@ -69,7 +79,11 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
             />
           )}
         </Card>
-        <Button kind="danger" label="Delete list" onPress={askToDelete} />
+        <Button
+          kind="danger"
+          label="Delete list"
+          onPress={() => askToDelete(workspace, list, () => navigation.goBack())}
+        />
       </FormScroll>
     </StackScreen>
   );

@@ -1,3 +1,7 @@
+import { useView } from '../../hooks/useWorkspace';
+import type { Shown } from '../../sync/view';
+import { PRIVATE_ONCE_SENT } from '../../utils/audience-wording';
+import { RecentlyDeletedLink } from '../deleted/components/RecentlyDeletedLink';
 import type { ListKind } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -11,22 +15,28 @@ import { useLists } from '../../hooks/useLists';
 import type { ScreenProps } from '../../navigation/routes';
 import { layout } from '../../theme/layout';
 
-function ListsOfKind({ kind, title }: { kind: ListKind; title: string }): ReactNode {
+function ListRow({ list }: { list: Shown<'list'> }): ReactNode {
   const navigation = useNavigation();
+  const whenPrivate = useView((view) => (view.isPrivateOnceSent(list.id) ? PRIVATE_ONCE_SENT : 'Private'));
+  return (
+    <ListCard
+      icon={list.shared ? 'users' : 'lock'}
+      title={list.name}
+      detail={list.shared ? 'Shared' : whenPrivate}
+      onPress={() => navigation.navigate('ListDetail', { id: list.id })}
+    >
+      <SyncMarks of={list} />
+    </ListCard>
+  );
+}
+
+function ListsOfKind({ kind, title }: { kind: ListKind; title: string }): ReactNode {
   const { lists } = useLists(kind);
   return (
     <>
       <SectionHeading title={title} count={lists.length} />
       {lists.map((list) => (
-        <ListCard
-          key={list.id}
-          icon={list.shared ? 'users' : 'lock'}
-          title={list.name}
-          detail={list.shared ? 'Shared' : 'Private'}
-          onPress={() => navigation.navigate('ListDetail', { id: list.id })}
-        >
-          <SyncMarks of={list} />
-        </ListCard>
+        <ListRow key={list.id} list={list} />
       ))}
     </>
   );
@@ -41,6 +51,7 @@ export function ListsScreen({ navigation, route }: ScreenProps<'Lists'>): ReactN
       <ScrollView contentContainerStyle={layout.list}>
         <ListsOfKind kind="task" title="Task lists" />
         <ListsOfKind kind="shopping" title="Shopping lists" />
+        <RecentlyDeletedLink />
       </ScrollView>
     </StackScreen>
   );

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { SwitchRow } from '../../components/forms/SwitchRow';
+import { PRIVATE_ONCE_SENT } from '../../utils/audience-wording';
 
-export function SharingSwitch({
-  isShared,
-  onChange,
-}: {
+interface Props {
   isShared: boolean;
+  /** It was made private, and the server has yet to hear. */
+  isPending?: boolean;
   onChange: (isShared: boolean) => void;
-}): ReactNode {
-  const detail = isShared ? 'Everyone can see and edit it' : 'Only you can see it';
+}
+
+export function SharingSwitch({ isShared, isPending = false, onChange }: Props): ReactNode {
+  const whenPrivate = isPending ? PRIVATE_ONCE_SENT : 'Only you can see it';
+  const detail = isShared ? 'Everyone can see and edit it' : whenPrivate;
   return (
     <SwitchRow
       icon={isShared ? 'users' : 'lock'}

@@ -10,6 +10,7 @@ import { useViewList, useWorkspace } from '../../hooks/useWorkspace';
 import { SERVER_URL } from '../../services/server';
 import { layout } from '../../theme/layout';
 import { activeMembers } from '../../utils/members';
+import { RecentlyDeletedLink } from '../deleted/components/RecentlyDeletedLink';
 import { InviteCard } from '../household/components/InviteCard';
 import { askToDeleteAccount, askToLeave, askToSignOut } from './account-questions';
 import { NotificationsCard } from './components/NotificationsCard';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactNode {
         </Card>
         <SectionHeading title="Notifications" />
         <NotificationsCard />
+        <RecentlyDeletedLink />
         <SectionHeading title="Help" />
         <Card>
           <CardRow

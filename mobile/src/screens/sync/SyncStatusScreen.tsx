@@ -1,45 +1,18 @@
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { Label } from '../../components/basics/Label';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Card } from '../../components/layout/Card';
 import { Frame, StackScreen } from '../../components/layout/Screen';
 import { useSyncState, useWorkspace } from '../../hooks/useWorkspace';
 import { forgetHousehold } from '../../session/session-lifecycle';
-import { copyText } from '../../stores/copy-text';
-import { confirm } from '../../stores/dialogs';
-import type { QueuedWrite } from '../../sync/outbox';
-import { describeWrite } from '../../sync/write-wording';
 import { layout, VIRTUALISED } from '../../theme/layout';
+import { counted } from '../../utils/wording';
+import { groupByRecord, type WriteGroup } from '../../utils/write-wording';
+import { WriteCard } from './components/WriteCard';
+import { retry } from './write-actions';
 
-function WriteCard({ entry }: { entry: QueuedWrite }): ReactNode {
-  const workspace = useWorkspace();
-  const { action, text } = describeWrite(entry);
-  const discard = (): void => workspace.discard(entry.key);
-  const askToDiscard = (): void =>
-    confirm({ title: 'Discard this edit?', message: 'It will not be sent.', action: 'Discard', onConfirm: discard });
-  return (
-    <Card isPadded style={layout.listRow}>
-      <View style={layout.tight}>
-        <Label kind="strong">{action}</Label>
-        <Label kind="meta" tone={entry.refusal ? 'danger' : 'muted'}>
-          {entry.refusal ? `Not saved: ${entry.refusal}` : 'Waiting to be sent'}
-        </Label>
-        {text ? <Label selectable>{text}</Label> : null}
-      </View>
-      <View style={layout.wrap}>
-        {text ? <Button kind="link" icon="copy" label="Copy text" onPress={() => void copyText(text, 'Text')} /> : null}
-        <Button
-          kind="link"
-          icon="x"
-          label={entry.refusal ? 'Dismiss' : 'Discard'}
-          onPress={entry.refusal ? discard : askToDiscard}
-        />
-      </View>
-    </Card>
-  );
-}
+const keyOf = ([{ key }]: WriteGroup): string => key;
 
 function WriteList({ intro }: { intro?: string }): ReactNode {
   const { outbox } = useWorkspace();
@@ -48,11 +21,18 @@ function WriteList({ intro }: { intro?: string }): ReactNode {
     <FlatList
       {...VIRTUALISED}
       contentContainerStyle={layout.list}
-      data={[...outbox.refusals(), ...outbox.pending()]}
-      renderItem={({ item }) => <WriteCard entry={item} />}
+      data={[...groupByRecord(outbox.refusals()), ...groupByRecord(outbox.pending())]}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <WriteCard group={item} />}
       ListHeaderComponent={intro ? <Label style={layout.listRow}>{intro}</Label> : null}
       ListEmptyComponent={
-        <EmptyState icon="check" title="Nothing is waiting" hint="Every edit made on this phone has been sent." />
+        intro ? null : (
+          <EmptyState
+            icon="check"
+            title="Nothing is waiting"
+            hint="Edits wait here while the server cannot be reached."
+          />
+        )
       }
     />
   );
@@ -60,13 +40,22 @@ function WriteList({ intro }: { intro?: string }): ReactNode {
 
 export function SyncStatusScreen(): ReactNode {
   const workspace = useWorkspace();
+  const { outbox } = workspace;
   const isWaiting = useSyncState(({ waiting }) => waiting > 0);
+  const hasManyRefused = useSyncState(() => groupByRecord(outbox.refusals()).length > 1);
+  const setAside = useSyncState(() => outbox.setAsideCount);
+  const buttons = (
+    <>
+      {hasManyRefused && <Button label="Try all again" onPress={() => retry(workspace, outbox.refusals())} />}
+      {isWaiting && (
+        <Button kind={hasManyRefused ? 'plain' : 'main'} label="Try now" onPress={() => void workspace.wake()} />
+      )}
+    </>
+  );
+  const setAsideNote = `This phone keeps ${counted(setAside, 'edit')} that this version of the app cannot read. Update the app to send what a newer one left.`;
   return (
-    <StackScreen
-      title="Unsent edits"
-      footer={isWaiting && <Button label="Try now" onPress={() => void workspace.wake()} />}
-    >
-      <WriteList />
+    <StackScreen title="Unsent edits" footer={(hasManyRefused || isWaiting) && buttons}>
+      <WriteList intro={setAside > 0 ? setAsideNote : undefined} />
     </StackScreen>
   );
 }

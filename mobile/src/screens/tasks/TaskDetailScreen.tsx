@@ -45,7 +45,8 @@ export function TaskDetailScreen({ route: { params }, navigation }: ScreenProps<
   function showActions(): void {
     const task = workspace.view.get('task', id);
     if (!task) return;
-    const onPress = (): void => remove(workspace, task, leaveToDelete);
+    const glance = workspace.glance(id);
+    const onPress = (): void => remove(workspace, task, { glance, beforeRemoving: leaveToDelete });
     showMenu(task.title, [
       ...levelChoices(workspace, task),
       { label: 'Delete', icon: 'trash-2', isDanger: true, onPress },

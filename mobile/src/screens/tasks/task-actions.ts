@@ -2,12 +2,13 @@ import { announce } from '../../services/web-quirks';
 import { confirm } from '../../stores/dialogs';
 import { attempt, showToast } from '../../stores/toasts';
 import { deleteRecords } from '../../sync/edits';
+import type { Glance } from '../../sync/glance';
 import type { Shown } from '../../sync/view';
 import type { Applied, Workspace } from '../../sync/workspace';
-import { othersIn } from '../../utils/audience-wording';
+import { othersIn, PRIVATE_ONCE_SENT } from '../../utils/audience-wording';
 import { counted } from '../../utils/wording';
 import { describeProgress } from './components/ProgressBar';
-import { moveTask, parentCompletedBy, toggleTask, type Place } from './task-edits';
+import { isAt, moveTask, parentCompletedBy, toggleTask, type Place } from './task-edits';
 
 type Task = Shown<'task'>;
 
@@ -27,10 +28,17 @@ export function tick(workspace: Workspace, task: Task): void {
   if (parent?.total && parent.status === 'open') announce(describeProgress(parent));
 }
 
-export function remove(workspace: Workspace, task: Task, beforeRemoving?: () => void): void {
+interface Removal {
+  /** What the user had in view of the task, if they chose it from a menu that has been open since. */
+  glance?: Glance;
+  beforeRemoving?: () => void;
+}
+
+export function remove(workspace: Workspace, task: Task, options: Removal = {}): void {
+  const { glance = workspace.glance(task.id), beforeRemoving } = options;
   function onConfirm(): void {
     beforeRemoving?.();
-    perform(workspace, () => deleteRecords(workspace, 'task', [task.id]), `Deleted “${task.title}”`);
+    perform(workspace, () => deleteRecords(workspace, 'task', [task.id], glance), `Deleted “${task.title}”`);
   }
   if (task.total === 0) return onConfirm();
   const message = `Its ${counted(task.total, 'subtask')} will be deleted with it.`;
@@ -40,22 +48,27 @@ export function remove(workspace: Workspace, task: Task, beforeRemoving?: () => 
 /** Asks first when the move changes who can see the task. */
 export function move(workspace: Workspace, task: Task, place: Place, afterId?: string | null): void {
   const { view } = workspace;
-  const staysPut = place.listId === task.listId && place.parentTaskId === task.parentTaskId;
-  const destination = view.get('task', place.parentTaskId)?.title ?? view.get('list', place.listId)?.name;
-  const onConfirm = (): void =>
-    perform(
-      workspace,
-      () => moveTask(workspace, task.id, place, afterId),
-      staysPut ? undefined : `Moved to “${destination}”`,
-    );
+  const glance = workspace.glance(task.id);
+  const edit = (): Applied => moveTask(workspace, task.id, place, afterId, glance);
+  if (isAt(task, place)) {
+    const current = view.get('task', task.id);
+    if (current && !isAt(current, place)) showToast(`“${task.title}” was moved meanwhile`);
+    else perform(workspace, edit);
+    return;
+  }
 
-  const goesPrivate = view.isPrivate(place.listId);
-  if (goesPrivate === view.isPrivate(task.id)) return onConfirm();
+  const moved = `Moved to “${view.get('task', place.parentTaskId)?.title ?? view.get('list', place.listId)?.name}”`;
+  const goesPrivate = view.isPrivate(place.parentTaskId ?? place.listId);
+  if (goesPrivate === view.isPrivate(task.id)) return perform(workspace, edit, moved);
   confirm({
     title: `Move to a ${goesPrivate ? 'private' : 'shared'} list?`,
     message: `${othersIn(workspace)} will ${goesPrivate ? 'lose sight of' : 'see'} “${task.title}”, with its note and subtasks.`,
     action: 'Move',
     isSafe: true,
-    onConfirm,
+    onConfirm() {
+      const { canSend, canReceive } = workspace.store.getState();
+      const mustWait = goesPrivate && !(canSend && canReceive);
+      perform(workspace, edit, mustWait ? `${moved}. ${PRIVATE_ONCE_SENT}` : moved);
+    },
   });
 }

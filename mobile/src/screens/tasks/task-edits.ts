@@ -9,7 +9,7 @@ import {
   toggleOf,
   TOO_MANY_SUBTASKS,
 } from '@couples/domain';
-import { createRecord, patchRecords, together } from '../../sync/edits';
+import { createRecord, ordersAfter, patchRecords, together } from '../../sync/edits';
 import type { Glance } from '../../sync/glance';
 import type { Shown } from '../../sync/view';
 import type { Applied, Workspace } from '../../sync/workspace';
@@ -30,6 +30,10 @@ export function under(parent: Task): Place {
   return { listId: parent.listId, parentTaskId: parent.id };
 }
 
+export function isAt(task: Task | undefined, place: Place): boolean {
+  return task?.listId === place.listId && task.parentTaskId === place.parentTaskId;
+}
+
 function tasksAt({ view }: Workspace, place: Place): readonly Task[] {
   return view.within('task', place.parentTaskId ?? place.listId);
 }
@@ -40,9 +44,8 @@ export function addTasks(workspace: Workspace, place: Place, titles: readonly st
   if (place.parentTaskId && tasksAt(workspace, place).length + titles.length > LIMITS.subtasksPerTask) {
     throw new Refusal(409, TOO_MANY_SUBTASKS);
   }
-  return titles.map((title) =>
-    createRecord(workspace, 'task', { ...place, order: orderAtEnd(tasksAt(workspace, place)), title }, glance),
-  );
+  const orders = ordersAfter(workspace, tasksAt(workspace, place), titles.length);
+  return titles.map((title, at) => createRecord(workspace, 'task', { ...place, order: orders[at], title }, glance));
 }
 
 export function addToList(workspace: Workspace, listId: string, titles: readonly string[], glance?: Glance): string[] {
@@ -60,14 +63,24 @@ export function uncheckAll(workspace: Workspace, parent: Task): Applied {
 }
 
 /** Puts a task right after `afterId`, first if that is null, or last if it is left out. */
-export function moveTask(workspace: Workspace, id: string, place: Place, afterId?: string | null): Applied {
+export function moveTask(
+  workspace: Workspace,
+  id: string,
+  place: Place,
+  afterId?: string | null,
+  glance?: Glance,
+): Applied {
   const siblings = tasksAt(workspace, place);
   const positions =
     afterId === undefined ? [{ id, order: orderAtEnd(siblings) }] : positionsForMove(siblings, id, afterId);
+  const order = positions.find((position) => position.id === id)?.order;
+  // A reorder says nothing of the place, so it cannot undo a move that this phone has not heard of.
+  const fields = isAt(workspace.view.get('task', id), place) ? { order } : { ...place, order };
   // The moved task goes first, so that a refusal leaves its neighbours alone.
-  const parts = [...positions.filter((each) => each.id === id), ...positions.filter((each) => each.id !== id)].map(
-    (position) => patchRecords(workspace, 'task', [position.id], { ...place, order: position.order }),
-  );
+  const parts = [patchRecords(workspace, 'task', [id], fields, glance)];
+  for (const neighbour of positions.filter((position) => position.id !== id)) {
+    parts.push(patchRecords(workspace, 'task', [neighbour.id], { order: neighbour.order }));
+  }
   return together(parts);
 }
 

@@ -89,11 +89,12 @@ function reorderChoices(workspace: Workspace, task: Task): (Choice | undefined)[
 /** All that a drag or a swipe can do, for keyboards and screen readers too. */
 export function showRowMenu(workspace: Workspace, task: Task, openDetails: () => void): void {
   const hasOtherLists = !task.parentTaskId && listsOf(workspace.view, 'task').length > 1;
+  const glance = workspace.glance(task.id);
   showMenu(task.title, [
     { label: 'Open details', icon: 'edit-3', onPress: openDetails },
     ...reorderChoices(workspace, task),
     hasOtherLists && { label: 'Move to another list', icon: 'layers', onPress: () => showListMenu(workspace, task) },
     ...levelChoices(workspace, task),
-    { label: 'Delete', icon: 'trash-2', isDanger: true, onPress: () => remove(workspace, task) },
+    { label: 'Delete', icon: 'trash-2', isDanger: true, onPress: () => remove(workspace, task, { glance }) },
   ]);
 }

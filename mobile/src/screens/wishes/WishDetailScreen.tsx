@@ -10,7 +10,8 @@ import { StackScreen } from '../../components/layout/Screen';
 import { useMemberName, useRecord, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { attempt, attemptWithUndo } from '../../stores/toasts';
-import { deleteRecords, stepWish } from '../../sync/edits';
+import { deleteRecords } from '../../sync/edits';
+import { stepWish } from './wish-edits';
 import { statusOf } from './wish-wording';
 
 const STEP_LABELS: Record<WishStep, string> = {

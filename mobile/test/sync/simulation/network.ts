@@ -8,6 +8,8 @@ import type { World } from './world';
 export interface Taps {
   /** Wraps the real request, to watch or spoil it. */
   request(config: InternalAxiosRequestConfig, send: () => Promise<AxiosResponse>): Promise<AxiosResponse>;
+  /** Sees every request as it leaves a phone, whether or not it arrives. */
+  left(client: Client, config: InternalAxiosRequestConfig): void;
   /** Sees every byte that the server sends to a member. */
   sent(client: Client, text: string): void;
 }
@@ -16,8 +18,8 @@ const realHttp = axios.getAdapter('http');
 
 /** Real requests and sockets to the real server, delivered late, twice or never as the world decides. */
 export class Network {
-  /** A number is the status of a page that something else answers every request with. */
-  readonly conditions = new Map<Client, 'offline' | 'hanging' | 'losingReplies' | number>();
+  /** A number is the status of a page that something else answers every request with. An object is the whole answer. */
+  readonly conditions = new Map<Client, 'offline' | 'hanging' | 'losingReplies' | number | Partial<AxiosResponse>>();
   private readonly sockets = new Set<WebSocket>();
 
   constructor(
@@ -29,6 +31,7 @@ export class Network {
     const { world } = this;
     return (config) =>
       new Promise((resolve, reject) => {
+        this.taps.left(client, config);
         const impostor = (status: number) => ({
           status,
           data: '<html>Log in to the Wi-Fi</html>',
@@ -56,6 +59,7 @@ export class Network {
         if (condition === 'offline') return void world.after(1, () => reject(new Error('offline')));
         if (condition === 'hanging' || world.fault(0.03)) return;
         if (typeof condition === 'number') return void reply(impostor(condition));
+        if (typeof condition === 'object') return void reply({ ...impostor(0), ...condition });
         if (world.fault(0.04)) return void reply(impostor(world.pick([200, 401, 403, 404, 503])!));
         const delay = world.latency();
         if (world.fault(0.08)) world.after(delay + world.below(20_000), deliver);
@@ -71,6 +75,7 @@ export class Network {
     let real: WebSocket | undefined;
     let state: 'open' | 'silent' | 'closed' = 'open';
     let lastArrival = 0;
+    let onNews = (_event: string) => {};
     const close = () => {
       state = 'closed';
       if (real) this.sockets.delete(real);
@@ -95,23 +100,29 @@ export class Network {
       });
       const inbox: string[] = [];
       real.on('message', (data) => inbox.push(String(data)));
+      for (const event of ['message', 'close']) real.on(event, () => onNews(event));
       real.on('drained', () => {
         for (const text of inbox.splice(0)) {
           this.taps.sent(client, text);
           arrive(() => events.onMessage(JSON.parse(text)));
         }
+        if (!this.sockets.has(real!)) arrive(() => events.onClose());
       });
       if (!(await once(real, 'open').catch(() => false))) return events.onClose();
       this.sockets.add(real);
-      real.on('close', () => this.sockets.delete(real!) && real!.emit('pong'));
+      real.on('close', () => {
+        if (!this.sockets.has(real!)) return;
+        this.sockets.delete(real!);
+        real!.emit('pong');
+      });
       arrive(() => events.onOpen());
     });
 
     const send = (message: object) =>
       world.after(world.latency(), async () => {
-        if (state !== 'open') return;
+        if (state !== 'open' || !this.sockets.has(real!)) return;
         real!.send(JSON.stringify(message));
-        await once(real!, 'message');
+        await new Promise((resolve) => (onNews = resolve));
         await this.drainSockets();
       });
     return { send, close };
@@ -119,8 +130,9 @@ export class Network {
 
   /** The server has sent all it had by the time it answers a ping. */
   async drainSockets() {
-    await Promise.all([...this.sockets].map((socket) => (socket.ping(), once(socket, 'pong'))));
-    for (const socket of this.sockets) socket.emit('drained');
+    const sockets = [...this.sockets];
+    await Promise.all(sockets.map((socket) => (socket.ping(), once(socket, 'pong'))));
+    for (const socket of sockets) socket.emit('drained');
   }
 
   close() {

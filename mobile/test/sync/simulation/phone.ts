@@ -1,7 +1,6 @@
 import type { Client } from '../../../../backend/test/support/client.ts';
 import { createApiClient } from '../../../src/services/api-client';
 import type { Socket } from '../../../src/services/socket';
-import type { QueuedWrite } from '../../../src/sync/outbox';
 import { Workspace } from '../../../src/sync/workspace';
 import { MemoryStorage } from '../support/memory-storage';
 import type { Network } from './network';
@@ -12,8 +11,7 @@ const NEVER = new Promise<never>(() => undefined);
 /** The app's own sync code, on a phone whose clock may be wrong and whose app may be killed at any write. */
 export class SimulatedPhone {
   workspace: Workspace | undefined;
-  /** Every write that reached storage, and so must not be lost. */
-  readonly saved = new Map<string, QueuedWrite>();
+  onKilled = () => {};
   clockError = 0;
   private writesUntilKill = Infinity;
   private kill = () => {};
@@ -28,6 +26,11 @@ export class SimulatedPhone {
 
   get identity() {
     return { userId: this.client.id, householdId: this.client.householdId };
+  }
+
+  /** Whether a kill is due, and may come before the next edit is stored. */
+  get isDoomed() {
+    return this.writesUntilKill < Infinity;
   }
 
   killAfter(storageWrites: number) {
@@ -48,16 +51,16 @@ export class SimulatedPhone {
     this.kill = () => {
       [isAlive, this.workspace, this.writesUntilKill] = [false, undefined, Infinity];
       for (const socket of sockets) socket.close();
+      this.onKilled();
     };
 
     const storage = new MemoryStorage(this.stored);
-    storage.beforeWrite = (key, value) => {
+    storage.beforeWrite = () => {
       if (isAlive && world.isFaulty && this.writesUntilKill-- <= 0) {
         this.kill();
         world.after(world.below(3000), () => this.launch());
       }
       if (!isAlive) return NEVER;
-      if (value && key.includes('/queue/')) this.saved.set(JSON.parse(value).key, JSON.parse(value));
     };
 
     const api = createApiClient(client.url, client.token, network.adapterFor(client, world.pick([2, 5, 1000])!));

@@ -1,79 +1,123 @@
-import { DAY_MS, Refusal } from '@couples/domain';
+import { DAY_MS } from '@couples/domain';
 import assert from 'node:assert/strict';
+import type { Client } from '../../../../backend/test/support/client.ts';
 import type { TestServer } from '../../../../backend/test/support/server.ts';
-import { Workspace, type Applied } from '../../../src/sync/workspace';
+import { Workspace } from '../../../src/sync/workspace';
 import { contentsOf, tasksOf } from '../support/contents';
 import { MemoryStorage } from '../support/memory-storage';
 import { offlinePorts } from '../support/offline-ports';
 import { assertSubtaskRules } from '../support/subtask-rules';
-import { randomGesture } from './gestures';
-import type { SimulatedPhone } from './phone';
-import type { Referee } from './referee';
+import { textsIn } from './intent-referee';
+import { Person } from './person';
 import { setStage, type Sabotage, type Stage } from './stage';
+import { trace } from './trace';
 
-const STEPS = 150;
+const STEPS = 200;
 
-/** Runs one seed, and throws if a promise of sync is broken. Returns what happened. */
+/** Runs one seed, and throws if a promise of sync is broken. Returns the keys of the writes that took effect. */
 export async function simulate(server: TestServer, seed: number, sabotage?: Sabotage) {
   const stage = setStage(server, seed, sabotage);
   try {
-    return await judge(await play(server, stage), stage.referee);
+    await play(server, stage);
+    await judge(stage);
+    return [...stage.referee.committedKeys];
   } finally {
     stage.strike();
   }
 }
 
-async function play(server: TestServer, { world, network, referee, addPhone, phones }: Stage) {
+async function play(server: TestServer, stage: Stage) {
+  const { world, network, addPhone } = stage;
   const { a, b, household } = await server.couple();
-  const undoable = new WeakMap<Workspace, Applied[]>();
+  const people: Person[] = [];
   let texts = 0;
-  await addPhone(a);
-  await addPhone(b);
+  const hold = async (client: Client) =>
+    people.push(new Person(await addPhone(client), stage, () => `text-${++texts}`));
+  await hold(a);
+  await hold(b);
+  await hold(Object.assign(await server.session(a.id), { householdId: household.id }));
 
-  const lateJoin = world.below(STEPS);
+  const [leaver, stayer] = world.random() < 0.5 ? [a, b] : [b, a];
+  const [lateJoin, leaving] = [world.below(STEPS), world.below(STEPS - 30)];
+  const rejoining = leaving + 1 + world.below(25);
+  async function join(client: Client) {
+    assert.ok((await client.join((await stayer.see(household.id)).inviteCode)).ok);
+    await network.drainSockets();
+    return client;
+  }
+
+  let person = people[0];
   for (let step = 0; step < STEPS; step++) {
-    if (step === lateJoin) {
-      const late = await server.user('Cy');
-      await late.join(household.inviteCode);
-      await network.drainSockets();
-      await addPhone(late);
-    }
-    const phone = world.pick(phones)!;
-    const { workspace, client } = phone;
-    if (world.fault(0.06)) phone.killAfter(world.below(8));
+    if (step === lateJoin) await hold(await join(await server.user('Cy')));
+    if (step === leaving) await leave(leaver, stage);
+    if (step === rejoining) await join(leaver);
+    if (step >= rejoining) await reopenEnded(stage);
+    // People make a few edits in a row.
+    if (world.random() < 0.5) person = world.pick(people)!;
+    const { phone } = person;
+    if (world.fault(0.04)) phone.killAfter(world.below(8));
     if (world.fault(0.03)) phone.clockError = world.pick([0, 3000, -3000, DAY_MS, -400 * DAY_MS])!;
-    if (world.fault(0.1) && !network.conditions.delete(client)) network.conditions.set(client, 'offline');
-    else if (world.fault(0.15)) void workspace?.wake();
-    if (workspace) {
-      if (!undoable.has(workspace)) undoable.set(workspace, []);
-      const wasPrivate = new Set(
-        contentsOf(workspace.view).flatMap(({ id }) => (workspace.view.isPrivate(id) ? [id] : [])),
-      );
-      try {
-        randomGesture(world, workspace, () => `text-${++texts}`, undoable.get(workspace)!);
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-      }
-      referee.noteGesture(workspace, wasPrivate);
-      await new Promise(setImmediate);
-    }
+    if (world.fault(0.12)) toggleSignal(person, stage);
+    if (world.fault(0.05)) await lookAtDeleted(person, stage);
+    await new Promise(setImmediate);
+    await person.act();
     await world.runFor(world.below(world.fault(0.1) ? 20_000 : 600));
   }
 
   world.isFaulty = false;
   network.conditions.clear();
+  await world.runFor(60_000);
+  await reopenEnded(stage);
   await world.runFor(120_000);
-  return phones;
 }
 
-async function judge(phones: SimulatedPhone[], referee: Referee) {
-  assert.deepEqual(referee.faults, []);
+/** The phone notices only some of the changes in its signal. */
+function toggleSignal({ phone }: Person, { world, network }: Stage) {
+  if (network.conditions.has(phone.client)) network.conditions.delete(phone.client);
+  else network.conditions.set(phone.client, 'offline');
+  if (world.random() < 0.7) void phone.workspace?.wake();
+}
+
+async function lookAtDeleted(person: Person, { referee, intent }: Stage) {
+  const { client } = person.phone;
+  const { body, text } = await client.call('get', `/households/${client.householdId}/deleted`);
+  for (const each of [referee, intent]) each.noteSent(client.id, text);
+  person.deleted = body.records ?? [];
+}
+
+async function leave(client: Client, { network, intent }: Stage) {
+  trace('leaves', client.id);
+  // A member's open wishes go with them.
+  intent.noteGivenUp(textsIn((await client.all('wish')).filter(({ wisherId }) => wisherId === client.id)));
+  assert.ok((await client.leave()).ok);
+  await network.drainSockets();
+}
+
+/** A phone that has learnt that its user left shows its unsent edits, and then forgets the household. */
+async function reopenEnded({ phones, intent }: Stage) {
   for (const phone of phones) {
-    const { view, store } = phone.workspace!;
+    const { workspace } = phone;
+    if (!workspace?.store.getState().ended) continue;
+    intent.noteGivenUp(
+      textsIn([...workspace.outbox.pending(), ...workspace.outbox.refusals()].map(({ write }) => write)),
+    );
+    phone.killAfter(Infinity);
+    await workspace.forget();
+    await phone.relaunch();
+  }
+}
+
+async function judge({ phones, referee, intent }: Stage) {
+  const surviving: unknown[] = [];
+  for (const phone of phones) {
+    const { view, store, outbox } = phone.workspace!;
     assert.equal(store.getState().waiting, 0, 'the queue drains');
-    referee.checkWritesOf(phone);
 
     const download = (await phone.client.changes()).filter(({ fields }) => !fields.deleted);
+    surviving.push(
+      download,
+      outbox.refusals().map(({ write }) => write),
+    );
     const onServer = download.map(({ id, entity, fields: { householdId: _h, updatedAt: _u, ...fields } }) => ({
       ...fields,
       id,
@@ -99,5 +143,6 @@ async function judge(phones: SimulatedPhone[], referee: Referee) {
     await restarted.close();
     assert.deepEqual(contentsOf(restarted.view), contentsOf(view), 'the cache holds what the phone shows');
   }
-  return phones.map(({ saved, workspace }) => ({ writes: [...saved.keys()], refused: workspace!.outbox.refusedCount }));
+  intent.checkNothingLost(surviving);
+  assert.deepEqual([...new Set([...referee.faults, ...intent.faults])], []);
 }

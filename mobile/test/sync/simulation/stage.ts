@@ -5,9 +5,11 @@ import { syncBuiltinESMExports } from 'node:module';
 import { WritePath } from '../../../../backend/src/sync/write/write-path.ts';
 import type { Client } from '../../../../backend/test/support/client.ts';
 import type { TestServer } from '../../../../backend/test/support/server.ts';
+import { IntentReferee } from './intent-referee';
 import { Network } from './network';
 import { SimulatedPhone } from './phone';
 import { Referee } from './referee';
+import { trace } from './trace';
 import { World } from './world';
 
 export type Sabotage = (request: InternalAxiosRequestConfig) => void;
@@ -22,15 +24,27 @@ export function setStage(server: TestServer, seed: number, sabotage?: Sabotage) 
   syncBuiltinESMExports();
 
   const referee = new Referee();
+  const intent = new IntentReferee();
+  /** By member: every byte that the server has sent them. */
+  const heardBy = new Map<string, string>();
   const watching = server.app.get(WritePath).commits.subscribe((commit) => referee.noteCommit(commit));
   const network = new Network(world, {
-    sent: (client, text) => referee.noteSent(client.id, text),
+    left(client, { method, url, data }) {
+      if (method === 'get') return;
+      referee.noteOwnWords(client.id, `${url} ${data}`);
+      intent.noteLeft(client, `${url} ${data}`);
+    },
+    sent(client, text) {
+      heardBy.set(client.id, (heardBy.get(client.id) ?? '') + text);
+      referee.noteSent(client.id, text);
+      intent.noteSent(client.id, text);
+    },
     async request(config, send) {
-      const key = (referee.currentKey = config.headers['Idempotency-Key']);
+      referee.currentKey = config.headers['Idempotency-Key'];
       sabotage?.(config);
       const response = await send();
       assert.ok(response.status < 500, `the server failed on ${config.data}`);
-      if (key && response.status < 300) referee.accepted.add(key);
+      trace('server', config.method, config.url, config.data, response.status, response.data);
       referee.currentKey = undefined;
       return response;
     },
@@ -39,6 +53,7 @@ export function setStage(server: TestServer, seed: number, sabotage?: Sabotage) 
   const phones: SimulatedPhone[] = [];
   async function addPhone(client: Client, stored = new Map<string, string>()) {
     const phone = new SimulatedPhone(client, world, network, crypto.randomUUID, stored);
+    phone.onKilled = () => intent.noteKilled(client);
     phones.push(phone);
     await phone.launch();
     return phone;
@@ -51,5 +66,5 @@ export function setStage(server: TestServer, seed: number, sabotage?: Sabotage) 
     crypto.randomUUID = real.randomUUID;
     syncBuiltinESMExports();
   }
-  return { world, network, referee, phones, addPhone, strike };
+  return { world, network, referee, intent, heardBy, phones, addPhone, strike };
 }

@@ -56,6 +56,7 @@ export class World {
 
   async runFor(ms: number) {
     const end = this.now + ms;
+    await new Promise(setImmediate);
     while (this.events[0]?.at <= end) {
       const event = this.events.shift()!;
       this.now = event.at;

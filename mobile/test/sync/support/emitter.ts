@@ -28,6 +28,7 @@ export async function replayed(storage: KeyValueStorage) {
   await workspace.open();
 
   async function answer(part: string, body: object) {
+    await settle();
     calls.findLast(({ path }) => path.includes(part))!.answer(body);
     await settle();
   }

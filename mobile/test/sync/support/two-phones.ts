@@ -2,7 +2,7 @@ import { afterAll, onTestFinished } from 'vitest';
 import type { Client } from '../../../../backend/test/support/client.ts';
 import { startTestServer } from '../../../../backend/test/support/server.ts';
 import { addTasks, toggleTask } from '../../../src/screens/tasks/task-edits';
-import { describeWrite } from '../../../src/sync/write-wording';
+import { describeWrites, groupByRecord } from '../../../src/utils/write-wording';
 import { setStage } from '../simulation/stage';
 import { tasksOf } from './contents';
 
@@ -12,7 +12,7 @@ let seed = 0;
 
 /** Two partners' phones on the real server, with a network that does only what the test says. */
 export async function twoPhones() {
-  const { world, network, addPhone, strike } = setStage(server, ++seed);
+  const { world, network, addPhone, heardBy, strike } = setStage(server, ++seed);
   onTestFinished(strike);
   world.isFaulty = false;
   const couple = await server.couple();
@@ -36,10 +36,20 @@ export async function twoPhones() {
         addTasks(phone.workspace!, { listId: couple.toDo, parentTaskId: task(parent).id }, titles),
       toggle: (title: string) => toggleTask(phone.workspace!, task(title)),
       told: () =>
-        phone.workspace!.outbox.refusals().map((entry) => ({ ...describeWrite(entry), reason: entry.refusal })),
+        groupByRecord(phone.workspace!.outbox.refusals()).map((group) => ({
+          ...describeWrites(group),
+          reason: group[0].refusal,
+        })),
+      items: () => phone.workspace!.view.within('shoppingItem', couple.groceries).map(({ name }) => name),
+      heard: () => heardBy.get(client.id) ?? '',
       storedText: () => JSON.stringify([...phone.stored]),
       cut: (condition: Parameters<typeof network.conditions.set>[1] = 'offline') =>
         network.conditions.set(client, condition),
+      /** Unlike a cut, the phone notices. */
+      goOffline() {
+        network.conditions.set(client, 'offline');
+        return phone.workspace!.wake();
+      },
       async reconnect(ms?: number) {
         network.conditions.delete(client);
         await phone.workspace!.wake();
@@ -48,7 +58,13 @@ export async function twoPhones() {
     };
   }
 
+  async function secondPhone({ client }: { client: Client }) {
+    const phone = await hold(Object.assign(await server.session(client.id), { householdId: client.householdId }));
+    await wait();
+    return phone;
+  }
+
   const [a, b] = [await hold(couple.a), await hold(couple.b)];
   await wait();
-  return { a, b, hold, wait, world, network, toDo: couple.toDo, household: couple.household };
+  return { ...couple, a, b, hold, secondPhone, wait, world, network };
 }

@@ -1,0 +1,5 @@
+import type { Draft } from '../write/draft.ts';
+
+export function memberName(draft: Draft, id: string): string {
+  return draft.find('member', id)?.fields.displayName ?? 'Someone';
+}

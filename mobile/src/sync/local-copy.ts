@@ -1,0 +1,80 @@
+import { isPrivate, LIMITS, withHolders } from '@couples/domain';
+import type { Glance } from './glance';
+import { Overlay, type Trial } from './overlay';
+import type { Outbox } from './queue/outbox';
+import type { QueuedWrite } from './queue/queued-write';
+import type { Replica } from './replica';
+import { View } from './view';
+
+/** What this phone shows: the server's records with its queue on top, kept in step with both. */
+export class LocalCopy {
+  readonly view: View;
+  overlay: Overlay;
+  /** Records that the replica has news of, and the view has not. */
+  private readonly staleIds = new Set<string>();
+  private shownCursor = 0;
+
+  constructor(
+    readonly replica: Replica,
+    private readonly outbox: Outbox,
+    private readonly userId: string,
+    private readonly onShown: () => void,
+  ) {
+    this.overlay = this.overlayOf([]);
+    this.view = new View(this.overlay);
+  }
+
+  get isStale(): boolean {
+    return this.staleIds.size > 0;
+  }
+
+  noteChange(id: string): void {
+    this.staleIds.add(id);
+  }
+
+  /** What the user can have seen by now of these records, and of all inside them. */
+  glance(ids: readonly string[]): Glance {
+    const { records } = this.overlay;
+    const named = new Set(ids);
+    const isInView = (id: string): boolean =>
+      !this.staleIds.has(id) && withHolders(records, id).some((record) => named.has(record.id));
+    const ahead = named.size > 0 ? [...this.replica.ahead].filter(([id]) => isInView(id)) : [];
+    return {
+      cursor: this.shownCursor,
+      ahead: ahead.length > 0 ? Object.fromEntries(ahead.slice(-LIMITS.idsPerWrite)) : undefined,
+      masked: this.overlay.masks.around(named, records),
+      wasPrivate: ids.some((id) => isPrivate(records, id)),
+    };
+  }
+
+  overlayOf(entries: readonly QueuedWrite[]): Overlay {
+    const overlay = new Overlay(this.replica.records, this.userId);
+    for (const entry of entries) overlay.replay(entry);
+    return overlay;
+  }
+
+  /** For a write at the end of the queue, which costs only its own records. */
+  commit(trial: Trial): void {
+    this.overlay.commit(trial);
+    this.show(trial.edits.map(({ after }) => after.id));
+  }
+
+  /** For any other change, in the queue or under it. */
+  replay(): void {
+    const old = this.overlay;
+    this.overlay = this.overlayOf(this.outbox.pending());
+    this.shownCursor = this.replica.settledCursor;
+    for (const { records, pendingIds } of [old, this.overlay]) {
+      for (const { id } of records.own()) this.staleIds.add(id);
+      for (const id of pendingIds) this.staleIds.add(id);
+    }
+    const ids = [...this.staleIds];
+    this.staleIds.clear();
+    this.show(ids);
+  }
+
+  private show(ids: string[]): void {
+    this.view.refresh(this.overlay, ids);
+    this.onShown();
+  }
+}
