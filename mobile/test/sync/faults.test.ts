@@ -1,8 +1,8 @@
-import { stepWish } from '../../src/screens/wishes/wish-edits';
 import { DAY_MS } from '@couples/domain';
 import { expect, it } from 'vitest';
 import { Database } from '../../../backend/src/database/database.ts';
 import { moveTask } from '../../src/screens/tasks/task-edits';
+import { stepWish } from '../../src/screens/wishes/wish-edits';
 import { createRecord, deleteRecords, patchRecords } from '../../src/sync/edits';
 import { server, twoPhones } from './support/two-phones';
 

@@ -33,7 +33,7 @@ it('puts eight refused steps back in one go, in order and with their ticks, once
 
   undo();
   await wait();
-  for (const _tap of [1, 2]) expect(refusals.retry(refused)).toEqual([]);
+  expect([refusals.retry(refused), refusals.retry(refused)]).toEqual([[], []]);
   await wait();
   expect([b.titles('Job'), b.task('3').status, a.told()]).toEqual([steps, 'done', []]);
 });

@@ -1,7 +1,3 @@
-import { useView } from '../../hooks/useWorkspace';
-import type { Shown } from '../../sync/view';
-import { PRIVATE_ONCE_SENT } from '../../utils/audience-wording';
-import { RecentlyDeletedLink } from '../deleted/components/RecentlyDeletedLink';
 import type { ListKind } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -12,8 +8,12 @@ import { ListCard } from '../../components/layout/Card';
 import { StackScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useLists } from '../../hooks/useLists';
+import { useView } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Shown } from '../../sync/view';
 import { layout } from '../../theme/layout';
+import { PRIVATE_ONCE_SENT } from '../../utils/audience-wording';
+import { RecentlyDeletedLink } from '../deleted/components/RecentlyDeletedLink';
 
 function ListRow({ list }: { list: Shown<'list'> }): ReactNode {
   const navigation = useNavigation();

@@ -56,7 +56,7 @@ const storedEntry = z.looseObject({ key: z.string(), write: storedWrite });
 export function parseEntry(text: string): QueuedWrite | undefined {
   try {
     const entry = storedEntry.parse(JSON.parse(text));
-    return { turn: entry.write.editedAt, ...entry } as QueuedWrite;
+    return { turn: entry.write.editedAt, ...entry };
   } catch {
     return undefined;
   }
