@@ -1,4 +1,5 @@
-const TRANSFORMED = '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@maplibre';
+const TRANSFORMED =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@maplibre|uuid';
 
 const project = (platform) => ({
   displayName: platform,
