@@ -58,8 +58,8 @@ export class DailyBackups implements OnModuleDestroy {
 
   /** In a process of its own, copying and checking hold up no request and leave the server no larger. */
   private async runCommand(dataFolder: string, file: string): Promise<void> {
-    const options = { env: { DATA_DIR: dataFolder }, signal: this.stopping.signal };
-    await promisify(execFile)(process.execPath, [COMMAND, 'backup', file], options);
+    const env = { ...process.env, DATA_DIR: dataFolder, DATABASE_URL: '' };
+    await promisify(execFile)(process.execPath, [COMMAND, 'backup', file], { env, signal: this.stopping.signal });
   }
 
   private report(error: unknown): void {
