@@ -76,12 +76,23 @@ test('with no list left the text stays, and goes to its own list when that retur
 
 test('text begun in private waits when its list becomes shared', async ({ ana, home, gifts }) => {
   await home.a.patch('lists', gifts, { shared: true });
-  await expect(ana.page.getByRole('alert')).toHaveText('You began this in private, and “Gifts” is shared now.');
+  await expect(ana.page.getByRole('alert')).toHaveText('You typed this in private, and “Gifts” is shared now.');
   await ana.page.keyboard.press('Enter');
   await expect(ana.field('Add an item')).toHaveValue('Watch for Ben');
   expect(await home.b.all('shoppingItem')).toEqual([]);
   await ana.tap('Add to “Gifts” (shared)');
   await expect.poll(() => home.b.all('shoppingItem')).toHaveLength(1);
+});
+
+test('so does text that was begun in a shared list and went on while it was private', async ({ ana, home }) => {
+  const party = await home.a.create('lists', { kind: 'task', name: 'Party' });
+  await ana.role('radio', 'Party').click();
+  await ana.field('Add a task').fill('Cake');
+  await home.a.patch('lists', party, { shared: false });
+  await expect(ana.role('radio', 'Private Party')).toBeVisible();
+  await ana.page.keyboard.type(' for Ben');
+  await home.a.patch('lists', party, { shared: true });
+  await expect(ana.page.getByRole('alert')).toHaveText('You typed this in private, and “Party” is shared now.');
 });
 
 test('half a step is kept when the partner deletes the task', async ({ ana, home, job }) => {

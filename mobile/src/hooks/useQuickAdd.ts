@@ -1,7 +1,16 @@
 import { asOneLine, isBlank, Refusal, stepsFromText } from '@couples/domain';
 import { useEffect, useState } from 'react';
 import { announce } from '../services/web-quirks';
-import { allDrafts, dropDraft, newDraft, putDraft, textOf, useDrafts, type FieldDraft } from '../stores/drafts';
+import {
+  allDrafts,
+  continueDraft,
+  dropDraft,
+  newDraft,
+  putDraft,
+  textOf,
+  useDrafts,
+  type FieldDraft,
+} from '../stores/drafts';
 import type { Glance } from '../sync/glance';
 import type { Workspace } from '../sync/workspace';
 import { useSyncState, useWorkspace } from './useWorkspace';
@@ -38,8 +47,8 @@ function warningFor({ view, store }: Workspace, draft?: FieldDraft, place?: AddP
       ? 'The list you were adding to was deleted, or made private. Your text is still here.'
       : 'The list you were adding to has not loaded yet.';
   }
-  const isSharedNow = draft.beganInPrivate && !view.isPrivate(place.id);
-  return isSharedNow ? `You began this in private, and “${place.name}” is shared now.` : undefined;
+  const isSharedNow = draft.isPrivate && !view.isPrivate(place.id);
+  return isSharedNow ? `You typed this in private, and “${place.name}” is shared now.` : undefined;
 }
 
 function linesOf(text: string): string[] {
@@ -93,7 +102,7 @@ export function useQuickAdd({ draftKey: key, place, onAdd }: QuickAddOptions): Q
     type(text) {
       const before = allDrafts()[key];
       setProblem(undefined);
-      if (before && textOf(before) !== '') putDraft(key, { ...before, value: text });
+      if (before && textOf(before) !== '') putDraft(key, continueDraft(workspace, before, text));
       else beginHere(text);
       // A paste that was refused stays put while it is being corrected.
       const isNewPaste = stepsFromText(text).length > 1 && stepsFromText(textOf(before)).length <= 1;

@@ -144,6 +144,12 @@ export function useRecordForm<E extends WritableEntity, Values extends { [Name i
 
   const revert = (name: keyof Values & string): void => setField(name, savedValue(name));
 
+  function statusOf(name: keyof Values & string): DraftStatus {
+    const saved = savedValue(name);
+    if (!isOvertaken(drafts[name], saved) || valueIn(drafts, name) === saved) return {};
+    return { changedTo: String(saved), revert: () => revert(name) };
+  }
+
   return {
     record,
     isGone: id !== undefined && !record,
@@ -159,9 +165,7 @@ export function useRecordForm<E extends WritableEntity, Values extends { [Name i
       value: String(valueIn(drafts, name)),
       problem: problems[name],
       failedSaves: failure.name === name ? failure.count : 0,
-      status: isOvertaken(drafts[name], savedValue(name))
-        ? { changedTo: String(savedValue(name)), revert: () => revert(name) }
-        : {},
+      status: statusOf(name),
       onChangeText: (text) => setField(name, text),
     }),
     save,

@@ -16,7 +16,8 @@ export interface StoredDraft {
   target?: DraftTarget;
   /** Sync's account of what was in view at the first keystroke. */
   glance?: unknown;
-  beganInPrivate?: boolean;
+  /** Some of it was typed while its place was private. */
+  isPrivate?: boolean;
   /** A fingerprint of the saved value at the first keystroke, which tells whether that has changed since. */
   replaces?: number;
   /** It has given way to a newer value, and is saved only if the user asks for it. */

@@ -65,12 +65,19 @@ export function newDraft(
 ): FieldDraft {
   const draft = { value, replaces: fingerprintOf(saved) };
   if (!target) return draft;
-  return { ...draft, target, glance: workspace.glance(target.id), beganInPrivate: workspace.view.isPrivate(target.id) };
+  return { ...draft, target, glance: workspace.glance(target.id), isPrivate: workspace.view.isPrivate(target.id) };
+}
+
+/** More typing. If the place has turned private meanwhile, so does the draft. */
+export function continueDraft(workspace: Workspace, draft: FieldDraft, value: DraftValue): FieldDraft {
+  const { target, isPrivate } = draft;
+  if (!target || isPrivate || !workspace.view.isPrivate(target.id)) return { ...draft, value };
+  return { ...draft, value, glance: workspace.glance(target.id), isPrivate: true };
 }
 
 /** Takes a keystroke or a choice. An input that is back at its saved value follows the record again. */
 export function editDraft(workspace: Workspace, slot: DraftSlot, value: DraftValue): void {
   const draft = allDrafts()[slot.key];
   if (value === slot.saved) dropDraft(slot.key);
-  else putDraft(slot.key, draft ? { ...draft, value } : newDraft(workspace, slot, value));
+  else putDraft(slot.key, draft ? continueDraft(workspace, draft, value) : newDraft(workspace, slot, value));
 }

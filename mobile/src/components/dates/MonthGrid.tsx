@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
 
 /** Keeps every date on a page to a year of four digits. */
 function withinRange(date: string): string {
-  if (date.length > LATEST.length || date > LATEST) return LATEST;
+  if (date > LATEST) return LATEST;
   return date < EARLIEST ? EARLIEST : date;
 }
 
