@@ -100,6 +100,19 @@ test('half a step is kept when the partner deletes the task', async ({ ana, home
   await expect(ana.button(/not saved.*parent task.*Book the/)).toBeVisible();
 });
 
+test('deleting the task herself reports nothing unsaved, and Undo brings half a step back', async ({
+  ana,
+  job: _job,
+}) => {
+  await ana.tap('Move or delete Move house');
+  await ana.choose('Delete');
+  await ana.choose('Delete');
+  await expect(ana.checkbox('Move house')).toBeHidden();
+  await expect(ana.text(/not saved/i)).toBeHidden();
+  await ana.tap('Undo');
+  await expect(ana.field('Add a subtask')).toHaveValue('Book the');
+});
+
 test('half a step is kept when the partner nests the task', async ({ ana, home, job }) => {
   await home.b.delete('tasks', job.step);
   await expect(ana.checkbox('Pack')).toBeHidden();

@@ -1,5 +1,15 @@
-import { isBlank, Refusal, stepsFromText, WRITABLE_ENTITIES, type Gesture, type Patch } from '@couples/domain';
+import {
+  holderOf,
+  isBlank,
+  Refusal,
+  stepsFromText,
+  WRITABLE_ENTITIES,
+  type Gesture,
+  type Patch,
+  type WritableEntity,
+} from '@couples/domain';
 import type { DraftTarget } from '../services/stored-drafts';
+import type { Shown } from '../sync/view';
 import type { Workspace } from '../sync/workspace';
 import { parseField, shownValue } from '../utils/field-text';
 import { saveDraft } from './draft-saving';
@@ -8,11 +18,21 @@ import { allDrafts, dropDraft, newDraft, putDraft, textOf, type FieldDraft } fro
 /** The drafts of records that this user deleted, for as long as the app runs and an Undo can bring them back. */
 const shelved = new Map<string, FieldDraft>();
 
+function findRecord({ view }: Workspace, id: string | undefined): Shown<WritableEntity> | undefined {
+  return WRITABLE_ENTITIES.map((entity) => view.get(entity, id)).find(Boolean);
+}
+
+function isWithin(workspace: Workspace, id: string | undefined, outerId: string): boolean {
+  const record = findRecord(workspace, id);
+  if (!record) return false;
+  return id === outerId || isWithin(workspace, holderOf({ entity: record.entity, fields: record }), outerId);
+}
+
 /** Call it before deleting a record. Otherwise what is typed into it would be reported as not saved. */
 export function shelveDrafts(workspace: Workspace, id: string): void {
   for (const [key, draft] of Object.entries(allDrafts())) {
-    const parentId = workspace.view.get('task', draft.target?.id)?.parentTaskId;
-    if (draft.target?.id !== id && parentId !== id) continue;
+    const isListQuickAdd = draft.target?.entity === 'list' && !draft.target.field;
+    if (isListQuickAdd || !isWithin(workspace, draft.target?.id, id)) continue;
     if (!draft.isSetAside) saveDraft(workspace, key);
     if (key in allDrafts()) shelved.set(key, draft);
     dropDraft(key);
@@ -48,7 +68,7 @@ function writesOf(workspace: Workspace, { entity, id, field }: DraftTarget, draf
 
 /** A draft from release 0.1.0 has only its text, and takes the rest from its record as that is first found. */
 function completeOldDraft(workspace: Workspace, key: string, { id, field }: DraftTarget, draft: FieldDraft): void {
-  const record = WRITABLE_ENTITIES.map((entity) => workspace.view.get(entity, id)).find(Boolean);
+  const record = findRecord(workspace, id);
   if (!record) return;
   const slot = { target: { entity: record.entity, id, field }, saved: field ? shownValue(record, field) : '' };
   putDraft(key, newDraft(workspace, slot, draft.value));

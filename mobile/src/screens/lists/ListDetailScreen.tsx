@@ -9,6 +9,7 @@ import { StackScreen } from '../../components/layout/Screen';
 import { useMemberName, useRecord, useView, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { confirm } from '../../stores/dialogs';
+import { shelveDrafts } from '../../stores/draft-watch';
 import { attempt, attemptWithUndo } from '../../stores/toasts';
 import { deleteRecords, patchRecords } from '../../sync/edits';
 import type { Shown } from '../../sync/view';
@@ -47,6 +48,7 @@ function askToDelete(workspace: Workspace, list: Shown<'list'>, beforeDeleting: 
     action: 'Delete list',
     onConfirm() {
       beforeDeleting();
+      shelveDrafts(workspace, list.id);
       attemptWithUndo(`Deleted “${list.name}”`, () => deleteRecords(workspace, 'list', [list.id], glance));
     },
   });

@@ -7,7 +7,6 @@ import { useReveal } from '../../hooks/useReveal';
 import { useView, useViewList, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { showMenu } from '../../stores/dialogs';
-import { shelveDrafts } from '../../stores/draft-watch';
 import type { View } from '../../sync/view';
 import { AddSubtask } from './components/AddSubtask';
 import { DragList } from './components/DragList';
@@ -37,16 +36,11 @@ export function TaskDetailScreen({ route: { params }, navigation }: ScreenProps<
     if (subtask) move(workspace, subtask, placeOf(subtask), afterId ?? null);
   }
 
-  function leaveToDelete(): void {
-    shelveDrafts(workspace, id);
-    navigation.goBack();
-  }
-
   function showActions(): void {
     const task = workspace.view.get('task', id);
     if (!task) return;
     const glance = workspace.glance(id);
-    const onPress = (): void => remove(workspace, task, { glance, beforeRemoving: leaveToDelete });
+    const onPress = (): void => remove(workspace, task, { glance, beforeRemoving: () => navigation.goBack() });
     showMenu(task.title, [
       ...levelChoices(workspace, task),
       { label: 'Delete', icon: 'trash-2', isDanger: true, onPress },

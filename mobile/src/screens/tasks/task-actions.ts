@@ -1,5 +1,6 @@
 import { announce } from '../../services/web-quirks';
 import { confirm } from '../../stores/dialogs';
+import { shelveDrafts } from '../../stores/draft-watch';
 import { attempt, showToast } from '../../stores/toasts';
 import { deleteRecords } from '../../sync/edits';
 import type { Glance } from '../../sync/glance';
@@ -38,6 +39,7 @@ export function remove(workspace: Workspace, task: Task, options: Removal = {}):
   const { glance = workspace.glance(task.id), beforeRemoving } = options;
   function onConfirm(): void {
     beforeRemoving?.();
+    shelveDrafts(workspace, task.id);
     perform(workspace, () => deleteRecords(workspace, 'task', [task.id], glance), `Deleted “${task.title}”`);
   }
   if (task.total === 0) return onConfirm();
