@@ -12,13 +12,27 @@ const LIGHT = {
   danger: '#B3261E',
   warning: '#FFD98A',
   onWarning: '#5A3A00',
+  notice: '#FDEFCF',
+  noticeLine: '#EBD3A0',
+  onNotice: '#5A3A00',
+  toast: '#33230F',
+  onToast: '#FBF5EC',
   faded: '#E4E2DF',
   onFaded: '#55524E',
   scrim: '#33230F66',
   water: '#D3E4E8',
+  member1: '#F6B79B',
+  member2: '#9CD3CE',
+  member3: '#CDB9EC',
+  member4: '#C5D68A',
+  member5: '#A5C6F0',
+  member6: '#F2B0CD',
 };
 
 export type Palette = typeof LIGHT;
+
+/** One for each place in a household. Their text is `onFill`. */
+export const MEMBER_TONES = ['member1', 'member2', 'member3', 'member4', 'member5', 'member6'] as const;
 
 /** Shared by the app and the server's pages. Text colours are at least 4.5:1 on `page` and `surface`. */
 export const PALETTES: Record<'light' | 'dark', Palette> = {
@@ -37,9 +51,20 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     danger: '#FF9A90',
     warning: '#5C4100',
     onWarning: '#FFD98A',
+    notice: '#332A1C',
+    noticeLine: '#463A28',
+    onNotice: '#DCC59C',
+    toast: '#4A3E30',
+    onToast: '#F6EDE0',
     faded: '#3F3E3C',
     onFaded: '#C9C6C1',
     scrim: '#000000A6',
     water: '#16232A',
+    member1: '#DE9C7F',
+    member2: '#7DB8B2',
+    member3: '#B4A0D6',
+    member4: '#A9BB70',
+    member5: '#89ACD9',
+    member6: '#D995B3',
   },
 };

@@ -12,7 +12,7 @@ const STYLE = `
 @media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
 * { box-sizing: border-box; }
 body { margin: 0; background: var(--page); color: var(--ink); font: 1rem/1.45 'Avenir Next', ui-rounded, system-ui, sans-serif; }
-main { max-width: 26rem; margin: 0 auto; padding: 2.5rem 1rem; overflow-wrap: break-word; }
+main { max-width: 26rem; margin: 0 auto; padding: 2.5rem 1rem; overflow-wrap: anywhere; }
 h1 { font-size: 1.625rem; margin: 0 0 .25rem; }
 h2 { font-size: 1.125rem; margin: 1.5rem 0 .25rem; }
 p { margin: 0 0 1rem; color: var(--muted); }

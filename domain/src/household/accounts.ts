@@ -18,12 +18,3 @@ export const inviteCodeSchema = z
 export function groupInviteCode(code: string): string {
   return `${code.slice(0, 3)}-${code.slice(3)}`;
 }
-
-export function initialsOf(displayName: string): string {
-  const words = displayName.trim().split(/\s+/);
-  const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
-  return ends
-    .map((word = '') => [...word][0] ?? '')
-    .join('')
-    .toUpperCase();
-}

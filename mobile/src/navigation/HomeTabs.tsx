@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/basics/Icon';
 import { Touchable } from '../components/basics/Touchable';
@@ -10,8 +11,8 @@ import { SpendingScreen } from '../screens/spending/SpendingScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { WishesScreen } from '../screens/wishes/WishesScreen';
 import type { IconName } from '../theme/icons';
-import { useColors } from '../theme/theme';
-import { SIZE, SPACE, TYPE } from '../theme/tokens';
+import { themedStyles, useColors } from '../theme/theme';
+import { RADIUS, SIZE, SPACE, TYPE } from '../theme/tokens';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -24,12 +25,28 @@ const TABS: [name: keyof TabRoutes, icon: IconName, screen: ComponentType][] = [
   ['Calendar', 'calendar', CalendarScreen],
 ];
 
+const useStyles = themedStyles((colors) => ({
+  pill: { width: SIZE.field, paddingVertical: SPACE.xs, alignItems: 'center', borderRadius: RADIUS.pill },
+  active: { backgroundColor: colors.fill },
+  label: { ...TYPE.tag, marginTop: SPACE.xs / 2 },
+}));
+
+function TabIcon({ name, isActive }: { name: IconName; isActive: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View testID={isActive ? 'tab-pill' : undefined} style={[styles.pill, isActive && styles.active]}>
+      <Icon name={name} tone={isActive ? 'onFill' : 'muted'} />
+    </View>
+  );
+}
+
 /** A form's Save button lies over the tabs, so they need the double-tap guard too. */
 function TabButton({ href: _href, ref: _ref, ...button }: BottomTabBarButtonProps): ReactNode {
   return <Touchable {...button} />;
 }
 
 export function HomeTabs(): ReactNode {
+  const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   useNotifications();
@@ -39,12 +56,12 @@ export function HomeTabs(): ReactNode {
         headerShown: false,
         freezeOnBlur: true,
         tabBarButton: (button) => <TabButton {...button} />,
-        tabBarActiveTintColor: colors.action,
+        tabBarActiveTintColor: colors.ink,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TYPE.tag,
+        tabBarLabelStyle: styles.label,
         tabBarAllowFontScaling: false,
-        tabBarStyle: { height: SIZE.field + SPACE.xs + bottom },
+        tabBarStyle: { height: SIZE.field + SPACE.sm + bottom },
       }}
     >
       {TABS.map(([name, icon, screen]) => (
@@ -52,7 +69,7 @@ export function HomeTabs(): ReactNode {
           key={name}
           name={name}
           component={screen}
-          options={{ tabBarIcon: ({ focused }) => <Icon name={icon} tone={focused ? 'action' : 'muted'} /> }}
+          options={{ tabBarIcon: ({ focused }) => <TabIcon name={icon} isActive={focused} /> }}
         />
       ))}
     </Tabs.Navigator>

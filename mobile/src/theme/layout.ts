@@ -6,7 +6,7 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   /** Takes the rest of a row, and lets its text wrap. */
   grow: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.xs },
   /** A name and its value, which drops under the name when both do not fit on a line. */
@@ -18,6 +18,8 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
+  /** Keeps room for the clock of an unsent edit, so that text does not wrap anew as it comes and goes. */
+  syncMark: { width: SIZE.smallIcon },
   stack: { gap: SPACE.md },
   tight: { gap: SPACE.xs },
   centered: { textAlign: 'center' },

@@ -9,11 +9,16 @@ interface Props extends TextProps {
   isStruck?: boolean;
 }
 
-const styles = StyleSheet.create({ ...TYPE, struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  // Without a limit, a browser makes a label as wide as its longest word.
+  wrapping: { minWidth: 0, maxWidth: '100%' },
+  struck: { textDecorationLine: 'line-through' },
+});
 
 export function Label({ kind = 'body', tone, isStruck = false, style, ...text }: Props): ReactNode {
   const color = useColors()[tone ?? (kind === 'meta' || isStruck ? 'muted' : 'ink')];
-  return <Text {...text} style={[styles[kind], isStruck && styles.struck, { color }, style]} />;
+  return <Text {...text} style={[styles[kind], styles.wrapping, isStruck && styles.struck, { color }, style]} />;
 }
 
 export function Problem({ children }: { children: string | undefined }): ReactNode {

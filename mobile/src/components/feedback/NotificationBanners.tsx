@@ -10,7 +10,7 @@ import { Label } from '../basics/Label';
 import { Touchable } from '../basics/Touchable';
 
 const useStyles = themedStyles((colors) => ({
-  banner: { position: 'absolute', top: 0, left: 0, right: 0, paddingLeft: SPACE.lg, backgroundColor: colors.ink },
+  banner: { position: 'absolute', top: 0, left: 0, right: 0, paddingLeft: SPACE.lg, backgroundColor: colors.toast },
   text: { paddingVertical: SPACE.xs },
 }));
 
@@ -25,16 +25,16 @@ export function NotificationBanners(): ReactNode {
   };
   return (
     <View role="alert" style={[layout.row, styles.banner]}>
-      <Icon name="bell" tone="page" />
+      <Icon name="bell" tone="onToast" />
       <Touchable onPress={open} style={[layout.grow, styles.text]}>
-        <Label kind="strong" tone="page" numberOfLines={1}>
+        <Label kind="strong" tone="onToast" numberOfLines={1}>
           {banner.title}
         </Label>
-        <Label kind="meta" tone="page" numberOfLines={2}>
+        <Label kind="meta" tone="onToast" numberOfLines={2}>
           {banner.body}
         </Label>
       </Touchable>
-      <IconButton icon="x" label="Dismiss notification" tone="page" onPress={() => dismissBanner(banner)} />
+      <IconButton icon="x" label="Dismiss notification" tone="onToast" onPress={() => dismissBanner(banner)} />
     </View>
   );
 }

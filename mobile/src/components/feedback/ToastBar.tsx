@@ -9,7 +9,7 @@ import { Touchable } from '../basics/Touchable';
 
 const useStyles = themedStyles((colors) => ({
   anchor: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, bottom: SPACE.sm },
-  toast: { minHeight: SIZE.field, paddingLeft: SPACE.lg, borderRadius: RADIUS.row, backgroundColor: colors.ink },
+  toast: { minHeight: SIZE.field, paddingLeft: SPACE.lg, borderRadius: RADIUS.row, backgroundColor: colors.toast },
   message: { paddingVertical: SPACE.sm, paddingRight: SPACE.sm },
   undo: { alignSelf: 'stretch', paddingHorizontal: SPACE.lg },
   underlined: { textDecorationLine: 'underline' },
@@ -22,7 +22,7 @@ export function ToastBar(): ReactNode {
     <View testID="toast" style={styles.anchor}>
       {message ? (
         <View style={[layout.row, styles.toast]}>
-          <Label tone="page" numberOfLines={3} style={[layout.grow, styles.message]}>
+          <Label tone="onToast" numberOfLines={3} style={[layout.grow, styles.message]}>
             {message}
           </Label>
           {undo && (
@@ -33,7 +33,7 @@ export function ToastBar(): ReactNode {
                 attempt(undo);
               }}
             >
-              <Label kind="strong" tone="page" style={styles.underlined}>
+              <Label kind="strong" tone="onToast" style={styles.underlined}>
                 Undo
               </Label>
             </Touchable>

@@ -1,4 +1,3 @@
-import { initialsOf } from '@couples/domain';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/basics/Avatar';
@@ -6,6 +5,7 @@ import { Icon } from '../../../components/basics/Icon';
 import { Touchable } from '../../../components/basics/Touchable';
 import { SyncMarks } from '../../../components/feedback/SyncMarks';
 import { AutoSaveField } from '../../../components/forms/AutoSaveField';
+import { useMemberBadge } from '../../../hooks/useMemberBadge';
 import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
 import { draftKey, useDrafts } from '../../../stores/drafts';
 import { layout } from '../../../theme/layout';
@@ -23,6 +23,7 @@ export const SubtaskEditorRow = memo(function SubtaskEditorRow({ id }: { id: str
   const workspace = useWorkspace();
   const task = useRecord('task', id);
   const assignee = useRecord('member', task?.assigneeId)?.displayName;
+  const { initials } = useMemberBadge(task?.assigneeId);
   const [isRenaming, setRenaming] = useState(false);
   const hasDraft = useDrafts((drafts) => Object.keys(drafts).some((key) => key.startsWith(draftKey(id, 'title'))));
   if (!task) return null;
@@ -46,9 +47,11 @@ export const SubtaskEditorRow = memo(function SubtaskEditorRow({ id }: { id: str
         ) : (
           <TaskText task={task} label={`Rename ${task.title}`} onPress={() => setRenaming(true)} />
         )}
-        <SyncMarks of={task} />
+        <View style={layout.syncMark}>
+          <SyncMarks of={task} />
+        </View>
         <Touchable
-          aria-label={`Assign ${task.title}${assignee ? `, now ${initialsOf(assignee)}, ${assignee}` : ''}`}
+          aria-label={`Assign ${task.title}${assignee ? `, now ${initials}, ${assignee}` : ''}`}
           onPress={() => showAssigneeMenu(workspace, task)}
           style={styles.assignee}
         >

@@ -13,7 +13,7 @@ import { formatDay } from '../../../services/region';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
 import { themedStyles } from '../../../theme/theme';
-import { SIZE, SPACE } from '../../../theme/tokens';
+import { RADIUS, SIZE, SPACE } from '../../../theme/tokens';
 import { remove, tick } from '../task-actions';
 import { showRowMenu } from '../task-menus';
 import { DragHandle } from './DragList';
@@ -23,7 +23,15 @@ type Task = Shown<'task'>;
 
 const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.field },
-  late: { borderLeftWidth: 3, borderLeftColor: colors.danger },
+  // It stops short of the card's corners, where a border would bend.
+  stripe: {
+    position: 'absolute',
+    top: RADIUS.row,
+    bottom: RADIUS.row,
+    left: 0,
+    width: 3,
+    backgroundColor: colors.danger,
+  },
   text: { alignSelf: 'stretch', paddingVertical: SPACE.sm, paddingRight: SPACE.xs },
 }));
 
@@ -71,7 +79,8 @@ export function TaskShell({ task, children, below }: Props): ReactNode {
   const hasOrder = task.status === 'open' || task.parentTaskId !== null;
   return (
     <SwipeToDelete onDelete={() => remove(workspace, task)}>
-      <Card testID={task.parentTaskId ? 'subtask' : 'task'} style={isLate && styles.late}>
+      <Card testID={task.parentTaskId ? 'subtask' : 'task'}>
+        {isLate && <View testID="overdue-stripe" style={styles.stripe} />}
         <View style={styles.line}>
           <Checkbox label={task.title} isTicked={task.status === 'done'} onToggle={() => tick(workspace, task)} />
           {children}
