@@ -56,12 +56,11 @@ test('a double tap leaves a menu open, and does not reach the field under it', a
 });
 
 test('a double tap dismisses one card', async ({ ana, home }) => {
-  const ids = [];
-  for (const title of ['One', 'Two']) ids.push(await home.b.create('tasks', { listId: home.toDo, title }));
-  await expect(ana.rows('task')).toHaveCount(2);
+  const listId = await home.b.create('lists', { kind: 'task', name: 'Garden' });
+  await ana.role('radio', 'Garden').click();
   await ana.setOffline(true);
-  for (const title of ['One', 'Two']) await ana.checkbox(title).click();
-  for (const id of ids) await home.b.delete('tasks', id);
+  await ana.add('Add a task', 'One', 'Two');
+  await home.b.patch('lists', listId, { shared: false });
   await ana.setOffline(false);
   await ana.tap(/^2 edits not saved/);
   await doubleTap(ana.button('Dismiss').first());

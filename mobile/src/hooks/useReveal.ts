@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
+import { useMotion } from '../services/motion';
 
 const LAYOUT_MS = 80;
 /** A virtual list reaches a row only by rendering those before it. */
@@ -18,7 +19,9 @@ export function useReveal<Row>(rows: readonly Row[]): Reveal<Row> {
   const ref = useRef<FlatList<Row>>(null);
   const latestRows = useRef(rows);
   const wanted = useRef<{ row: Row; onTooFar?: () => void; timer: ReturnType<typeof setTimeout> }>(undefined);
-  useEffect(() => void (latestRows.current = rows), [rows]);
+  useEffect(() => {
+    latestRows.current = rows;
+  }, [rows]);
   useEffect(() => () => clearTimeout(wanted.current?.timer), []);
 
   const reveal = useCallback((row: Row | undefined, onTooFar?: () => void): void => {
@@ -26,7 +29,8 @@ export function useReveal<Row>(rows: readonly Row[]): Reveal<Row> {
     if (row === undefined) return;
     const timer = setTimeout(() => {
       const index = latestRows.current.indexOf(row);
-      if (index >= 0) ref.current?.scrollToIndex({ index, viewPosition: 0.7 });
+      if (index >= 0)
+        ref.current?.scrollToIndex({ index, viewPosition: 0.7, animated: !useMotion.getState().isReduced });
     }, LAYOUT_MS);
     wanted.current = { row, onTooFar, timer };
   }, []);

@@ -1,4 +1,4 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useSyncState } from '../hooks/useWorkspace';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -18,15 +18,19 @@ import { useRefusalQuestions } from '../screens/sync/useRefusalQuestions';
 import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
 import { WishDetailScreen } from '../screens/wishes/WishDetailScreen';
 import { WishEditorScreen } from '../screens/wishes/WishEditorScreen';
+import { useMotion } from '../services/motion';
 import { HomeTabs } from './HomeTabs';
 import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-const OPTIONS = { headerShown: false };
+
+function useScreenOptions(): NativeStackNavigationOptions {
+  return { headerShown: false, animation: useMotion().isReduced ? 'fade' : 'default' };
+}
 
 export function EntryStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
   return (
-    <Stack.Navigator screenOptions={OPTIONS}>
+    <Stack.Navigator screenOptions={useScreenOptions()}>
       {isSignedIn ? (
         <Stack.Screen name="HouseholdSetup" component={HouseholdSetupScreen} />
       ) : (
@@ -40,7 +44,7 @@ export function HouseholdStack(): ReactNode {
   useRefusalQuestions();
   const isOut = useSyncState(({ ended }) => ended === 'notMember');
   return (
-    <Stack.Navigator screenOptions={OPTIONS}>
+    <Stack.Navigator screenOptions={useScreenOptions()}>
       {isOut ? (
         <Stack.Screen name="NoLongerMember" component={NoLongerMemberScreen} />
       ) : (

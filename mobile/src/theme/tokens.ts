@@ -2,7 +2,7 @@ import { Platform, type TextStyle } from 'react-native';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { row: 12, field: 16, sheet: 24, pill: 999 } as const;
-export const SIZE = { target: 44, header: 46, field: 52, checkbox: 24, icon: 20, smallIcon: 14, column: 640 } as const;
+export const SIZE = { target: 44, header: 52, field: 52, checkbox: 24, icon: 20, smallIcon: 14, column: 640 } as const;
 
 const fontFamily = Platform.select({ ios: 'Avenir Next', web: 'System' });
 

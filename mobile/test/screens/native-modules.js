@@ -10,6 +10,11 @@ jest.mock('expo-device', () => ({ deviceName: 'Test phone' }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock('expo-asset', () => ({ useAssets: () => [[{ localUri: 'file:///world.pmtiles' }]] }));
 jest.mock('expo-auth-session', () => ({ useAuthRequest: jest.fn(() => [{}, null, async () => ({ type: 'error' })]) }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+}));
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { isSecondTap, noteTap } from '../../services/double-tap';
+import { lightHaptic } from '../../services/haptics';
 import { tapOf } from '../../services/tap-events';
 import { usePressQuirks } from '../../services/web-quirks';
 import { SIZE } from '../../theme/tokens';
@@ -40,6 +41,7 @@ export function Touchable({
       if (isSecondTap(tap, control)) return;
       noteTap(tap, control);
     }
+    if (role === 'checkbox') lightHaptic();
     onPress?.(event);
   }
 

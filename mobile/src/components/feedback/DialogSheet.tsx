@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMotion } from '../../services/motion';
 import { closeDialog, useDialog, type Choice, type Confirmation, type Menu } from '../../stores/dialogs';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
@@ -86,13 +87,14 @@ export function DialogSheet(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const dialog = useDialog((state) => state.dialog);
+  const { isReduced } = useMotion();
   if (!dialog) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isReduced ? 'none' : 'fade'}
       aria-label={dialog.title}
       onRequestClose={closeDialog}
     >

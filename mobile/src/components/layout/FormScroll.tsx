@@ -1,6 +1,6 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useMotion } from '../../services/motion';
 import { SPACE } from '../../theme/tokens';
 
 const styles = StyleSheet.create({
@@ -15,7 +15,7 @@ export function FormScroll({ children }: { children: ReactNode }): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const form = useRef<View>(null);
   const visible = useRef({ top: 0, height: 0 });
-  const animated = !useReducedMotion();
+  const animated = !useMotion().isReduced;
 
   const scrollTo = useCallback(
     (part: View): void => {

@@ -3,36 +3,31 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHousehold } from '../../hooks/useWorkspace';
+import { HOLD_ON_TOUCH } from '../../stores/hold';
 import { layout } from '../../theme/layout';
 import { themedStyles } from '../../theme/theme';
-import { SIZE, SPACE } from '../../theme/tokens';
+import { SPACE } from '../../theme/tokens';
 import { IconButton } from '../basics/Button';
-import { Label } from '../basics/Label';
 import { NotificationBanners } from '../feedback/NotificationBanners';
-import { SyncBanner } from '../feedback/SyncBanner';
+import { SyncBanner, useConnectionMessage } from '../feedback/SyncBanner';
 import { ToastBar } from '../feedback/ToastBar';
+import { Header, type HeaderProps } from './Header';
 
-interface Props {
-  /** Icon buttons for the header. */
-  actions?: ReactNode;
+interface Props extends Pick<HeaderProps, 'actions'> {
   /** Pinned above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-interface FrameProps extends Props {
-  title: string;
-  leading?: ReactNode;
-  banner?: ReactNode;
+interface FrameProps extends Props, HeaderProps {
+  /** Tells of the connection and of refused edits, which needs a household. */
+  showsSync?: boolean;
   /** The tab bar keeps clear of the home bar itself. */
   isAboveTabs?: boolean;
 }
 
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.line },
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.header, paddingHorizontal: SPACE.xs },
-  title: { paddingHorizontal: SPACE.md },
   footer: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
@@ -47,23 +42,20 @@ function WhileFocused({ children }: { children: ReactNode }): ReactNode {
   return useIsFocused() && children;
 }
 
+function SyncHeader(header: HeaderProps): ReactNode {
+  const message = useConnectionMessage();
+  const status = useIsFocused() ? message : undefined;
+  return <Header {...header} status={status} />;
+}
+
 /** The header is drawn here and not by the navigator, so that keyboard avoidance needs no offset. */
-export function Frame({ title, leading, actions, banner, footer, isAboveTabs, children }: FrameProps): ReactNode {
+export function Frame({ showsSync, footer, isAboveTabs, children, ...header }: FrameProps): ReactNode {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.page, { paddingBottom: isAboveTabs ? 0 : bottom }]}>
+    <View {...HOLD_ON_TOUCH} style={[styles.page, { paddingBottom: isAboveTabs ? 0 : bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <View style={[styles.header, { paddingTop: top }]}>
-          <View style={styles.bar}>
-            {leading}
-            <Label kind="title" role="heading" numberOfLines={1} style={[layout.grow, !leading && styles.title]}>
-              {title}
-            </Label>
-            {actions}
-          </View>
-        </View>
-        {banner}
+        {showsSync ? <SyncHeader {...header} /> : <Header {...header} />}
         <View style={layout.fill}>
           {children}
           <WhileFocused>
@@ -71,17 +63,16 @@ export function Frame({ title, leading, actions, banner, footer, isAboveTabs, ch
             <ToastBar />
           </WhileFocused>
         </View>
+        {showsSync && (
+          <WhileFocused>
+            <SyncBanner />
+          </WhileFocused>
+        )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
 }
-
-const SYNC_BANNER = (
-  <WhileFocused>
-    <SyncBanner />
-  </WhileFocused>
-);
 
 export function TabScreen({ actions, ...props }: Props): ReactNode {
   const navigation = useNavigation();
@@ -91,7 +82,7 @@ export function TabScreen({ actions, ...props }: Props): ReactNode {
       {...props}
       isAboveTabs
       title={useHousehold()?.name ?? 'Couples Household'}
-      banner={SYNC_BANNER}
+      showsSync
       actions={
         <>
           {actions}
@@ -105,5 +96,5 @@ export function TabScreen({ actions, ...props }: Props): ReactNode {
 export function StackScreen(props: Omit<FrameProps, 'leading'>): ReactNode {
   const navigation = useNavigation();
   const back = <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />;
-  return <Frame banner={SYNC_BANNER} {...props} leading={back} />;
+  return <Frame showsSync {...props} leading={back} />;
 }

@@ -8,13 +8,14 @@ import { MonthGrid } from '../../components/dates/MonthGrid';
 import { TabScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useToday } from '../../hooks/useNow';
-import { useRecords, useViewList } from '../../hooks/useWorkspace';
+import { useSteadyRecords, useSteadyRows } from '../../hooks/useSteadyRows';
 import { formatDate, REGION } from '../../services/region';
-import type { Shown, View } from '../../sync/view';
+import type { RowSource } from '../../stores/steady-rows';
+import type { Shown } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { AgendaRow, type Entry } from './components/AgendaRow';
 
-function calendarTasks(view: View): Shown<'task'>[] {
+function calendarTasks(view: RowSource): Shown<'task'>[] {
   return view.within('task', CALENDAR_TASKS).filter(({ id }) => view.get('task', id));
 }
 
@@ -26,8 +27,8 @@ export function CalendarScreen(): ReactNode {
   const [picked, setPicked] = useState<string>();
   const chosen = picked ?? today;
   const month = chosen.slice(0, 7);
-  const events = useRecords('event');
-  const tasks = useViewList(calendarTasks);
+  const events = useSteadyRecords('event');
+  const tasks = useSteadyRows(calendarTasks).rows;
   const weeks = useMemo(() => monthGrid(month, REGION.weekStartsOn), [month]);
   const days = useMemo(
     () => agendaBetween(events, tasks, weeks[0]?.[0] ?? '', weeks.at(-1)?.at(-1) ?? ''),

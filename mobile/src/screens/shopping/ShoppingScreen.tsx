@@ -3,14 +3,17 @@ import { FlatList } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { TabScreen } from '../../components/layout/Screen';
-import { ListsButton, NoLists } from '../../components/lists/ListChooser';
+import { NoLists } from '../../components/lists/ListChooser';
 import { ListQuickAdd } from '../../components/lists/ListQuickAdd';
+import { RowSlot } from '../../components/lists/RowSlot';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useLists } from '../../hooks/useLists';
 import { useReveal } from '../../hooks/useReveal';
-import { useView, useViewList, useWorkspace } from '../../hooks/useWorkspace';
+import { useSteadyRows } from '../../hooks/useSteadyRows';
+import { useView, useWorkspace } from '../../hooks/useWorkspace';
+import { HOLD_ON_SCROLL } from '../../stores/hold';
+import type { RowSource } from '../../stores/steady-rows';
 import { attemptWithUndo } from '../../stores/toasts';
-import type { View } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { counted } from '../../utils/wording';
 import { ItemRow } from './components/ItemRow';
@@ -19,14 +22,14 @@ import { addItems, clearBought } from './item-edits';
 const HEADINGS = { toBuy: 'To buy', inCart: 'In cart' };
 const keyOf = (row: string): string => row;
 
-function idsIn(view: View, listId: string, bought: boolean): string[] {
+function idsIn(view: RowSource, listId: string, bought: boolean): string[] {
   return view
     .within('shoppingItem', listId)
     .filter((item) => item.bought === bought)
     .map(({ id }) => id);
 }
 
-function buildRows(view: View, listId: string): string[] {
+function buildRows(view: RowSource, listId: string): string[] {
   const [toBuy, inCart] = [idsIn(view, listId, false), idsIn(view, listId, true)];
   if (inCart.length > 0) return [HEADINGS.toBuy].concat(toBuy, HEADINGS.inCart, inCart);
   return toBuy.length > 0 ? [HEADINGS.toBuy].concat(toBuy) : [];
@@ -41,7 +44,7 @@ function Heading({ listId, bought }: { listId: string; bought: boolean }): React
   if (!bought) return <SectionHeading title={HEADINGS.toBuy} count={count} />;
   return (
     <SectionHeading title={HEADINGS.inCart} count={count} tone="done">
-      <Button kind="link" label="Clear bought" onPress={clear} />
+      {count > 0 && <Button kind="link" label="Clear bought" onPress={clear} />}
     </SectionHeading>
   );
 }
@@ -49,26 +52,27 @@ function Heading({ listId, bought }: { listId: string; bought: boolean }): React
 export function ShoppingScreen(): ReactNode {
   const { chosen } = useLists('shopping');
   const listId = chosen?.id ?? '';
-  const rows = useViewList(useCallback((view: View) => buildRows(view, listId), [listId]));
+  const { rows, gone, leaving } = useSteadyRows(useCallback((view: RowSource) => buildRows(view, listId), [listId]));
   const { listProps, reveal } = useReveal(rows);
 
   const renderRow = useCallback(
-    ({ item }: { item: string }): ReactElement =>
-      Object.values(HEADINGS).includes(item) ? (
-        <Heading listId={listId} bought={item === HEADINGS.inCart} />
-      ) : (
-        <ItemRow id={item} />
-      ),
-    [listId],
+    ({ item }: { item: string }): ReactElement => (
+      <RowSlot isGone={gone.has(item)} isLeaving={leaving.has(item)}>
+        {Object.values(HEADINGS).includes(item) ? (
+          <Heading listId={listId} bought={item === HEADINGS.inCart} />
+        ) : (
+          <ItemRow id={item} />
+        )}
+      </RowSlot>
+    ),
+    [listId, gone, leaving],
   );
 
   return (
-    <TabScreen
-      actions={<ListsButton kind="shopping" />}
-      footer={<ListQuickAdd kind="shopping" label="Add an item" add={addItems} reveal={reveal} />}
-    >
+    <TabScreen footer={<ListQuickAdd kind="shopping" label="Add an item" add={addItems} reveal={reveal} />}>
       <FlatList
         {...VIRTUALISED}
+        {...HOLD_ON_SCROLL}
         {...listProps}
         key={listId}
         data={rows}

@@ -10,8 +10,9 @@ import { Card, ListCard } from '../../components/layout/Card';
 import { TabScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
 import { useNow } from '../../hooks/useNow';
-import { useRecords } from '../../hooks/useWorkspace';
+import { useSteadyRecords } from '../../hooks/useSteadyRows';
 import { formatTotals } from '../../services/region';
+import { HOLD_ON_SCROLL } from '../../stores/hold';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { counted } from '../../utils/wording';
 import { OsmCredit } from './components/OsmCredit';
@@ -24,7 +25,7 @@ const RANGES = {
 
 export function SpendingScreen(): ReactNode {
   const navigation = useNavigation();
-  const checkIns = useRecords('checkIn');
+  const checkIns = useSteadyRecords('checkIn');
   const now = useNow();
   const [range, setRange] = useState<keyof typeof RANGES>('recent');
   const { select, days } = RANGES[range];
@@ -58,6 +59,7 @@ export function SpendingScreen(): ReactNode {
     <TabScreen footer={<Button icon="map-pin" label="Check in" onPress={() => navigation.navigate('CheckIn')} />}>
       <FlatList
         {...VIRTUALISED}
+        {...HOLD_ON_SCROLL}
         data={venues}
         contentContainerStyle={layout.list}
         renderItem={({ item }) => (

@@ -6,9 +6,11 @@ import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { ListCard } from '../../components/layout/Card';
 import { StackScreen } from '../../components/layout/Screen';
 import { SectionHeading } from '../../components/lists/SectionHeading';
-import { useMemberName, useRecords, useWorkspace } from '../../hooks/useWorkspace';
+import { useSteadyRecords } from '../../hooks/useSteadyRows';
+import { useMemberName, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { formatInstant, formatMoney, formatTotals } from '../../services/region';
+import { HOLD_ON_SCROLL } from '../../stores/hold';
 import type { Shown } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { counted } from '../../utils/wording';
@@ -30,20 +32,23 @@ function VisitRow({ visit }: { visit: Shown<'checkIn'> }): ReactNode {
 }
 
 export function VenueHistoryScreen({ route: { params }, navigation }: ScreenProps<'VenueHistory'>): ReactNode {
-  const checkIns = useRecords('checkIn');
+  const checkIns = useSteadyRecords('checkIn');
   const visits = useMemo(
     () => checkIns.filter((checkIn) => venueKeyOf(checkIn) === params.venueKey).reverse(),
     [checkIns, params],
   );
   const [latest] = visits;
   // Its last check-in was renamed or deleted.
-  const isSpent = useIsFocused() && !latest;
-  useEffect(() => void (isSpent && navigation.goBack()), [isSpent, navigation]);
+  const isEmpty = useIsFocused() && !latest;
+  useEffect(() => {
+    if (isEmpty) navigation.goBack();
+  }, [isEmpty, navigation]);
 
   return (
     <StackScreen title={latest?.venueName ?? 'Venue'}>
       <FlatList
         {...VIRTUALISED}
+        {...HOLD_ON_SCROLL}
         data={visits}
         renderItem={({ item }) => <VisitRow visit={item} />}
         contentContainerStyle={layout.list}

@@ -4,10 +4,11 @@ import { GoneScreen } from '../../components/feedback/GoneScreen';
 import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { StackScreen } from '../../components/layout/Screen';
 import { useReveal } from '../../hooks/useReveal';
-import { useView, useViewList, useWorkspace } from '../../hooks/useWorkspace';
+import { useSteadyRows } from '../../hooks/useSteadyRows';
+import { useView, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
 import { showMenu } from '../../stores/dialogs';
-import type { View } from '../../sync/view';
+import type { RowSource } from '../../stores/steady-rows';
 import { AddSubtask } from './components/AddSubtask';
 import { DragList } from './components/DragList';
 import { SubtaskEditorRow } from './components/SubtaskEditorRow';
@@ -27,8 +28,10 @@ export function TaskDetailScreen({ route: { params }, navigation }: ScreenProps<
   const workspace = useWorkspace();
   const { id } = params;
   const parentTaskId = useView((view) => view.get('task', id)?.parentTaskId);
-  const rows = useViewList(useCallback((view: View) => view.within('task', id).map((subtask) => subtask.id), [id]));
-  const { listProps, reveal } = useReveal(rows);
+  const steady = useSteadyRows(
+    useCallback((view: RowSource) => view.within('task', id).map((subtask) => subtask.id), [id]),
+  );
+  const { listProps, reveal } = useReveal(steady.rows);
   if (parentTaskId === undefined) return <GoneScreen title="Task" canBePrivate />;
 
   function drop(row: string, [afterId]: string[]): void {
@@ -59,7 +62,7 @@ export function TaskDetailScreen({ route: { params }, navigation }: ScreenProps<
       footer={!parentTaskId && <AddSubtask parentId={id} onAdded={reveal} />}
     >
       <DragList
-        rows={rows}
+        {...steady}
         renderRow={renderSubtask}
         onDrop={drop}
         listProps={listProps}

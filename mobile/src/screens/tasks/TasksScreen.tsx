@@ -1,20 +1,21 @@
 import { useCallback, type ReactNode } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { TabScreen } from '../../components/layout/Screen';
-import { ListsButton, NoLists } from '../../components/lists/ListChooser';
+import { NoLists } from '../../components/lists/ListChooser';
 import { ListQuickAdd } from '../../components/lists/ListQuickAdd';
 import { useLists } from '../../hooks/useLists';
 import { useReveal } from '../../hooks/useReveal';
-import { useHousehold, useViewList, useWorkspace } from '../../hooks/useWorkspace';
+import { useSteadyRows } from '../../hooks/useSteadyRows';
+import { useHousehold, useWorkspace } from '../../hooks/useWorkspace';
 import { usePreferences } from '../../services/preferences';
-import type { View } from '../../sync/view';
+import { draftKey, textOf, useDrafts } from '../../stores/drafts';
+import type { RowSource } from '../../stores/steady-rows';
 import { InviteCard } from '../household/components/InviteCard';
 import { DragList } from './components/DragList';
 import { TaskListRow } from './components/TaskListRow';
-import { useLingering } from './hooks/useLingering';
 import { move } from './task-actions';
 import { addToList } from './task-edits';
-import { buildTaskRows, landingOf } from './task-rows';
+import { buildTaskRows, landingOf, parentOfRow } from './task-rows';
 
 export function TasksScreen(): ReactNode {
   const workspace = useWorkspace();
@@ -22,14 +23,13 @@ export function TasksScreen(): ReactNode {
   const isAlone = useHousehold()?.memberIds.length === 1;
   const expandedIds = usePreferences((preferences) => preferences.expandedTaskIds);
   const showsDone = usePreferences((preferences) => preferences.showsDone);
-  const lingeringIds = useLingering();
-  const rows = useViewList(
-    useCallback(
-      (view: View) => buildTaskRows(view, { expandedIds, lingeringIds, showsDone }),
-      [expandedIds, lingeringIds, showsDone],
-    ),
+  const typedInIds = useDrafts((drafts) => expandedIds.filter((id) => textOf(drafts[draftKey(id, 'subtask')]) !== ''));
+  const steady = useSteadyRows(
+    useCallback((source: RowSource) => buildTaskRows(source, { expandedIds, showsDone }), [expandedIds, showsDone]),
+    typedInIds,
   );
-  const { listProps, reveal } = useReveal(rows);
+  const { listProps, reveal } = useReveal(steady.rows);
+  const parentOf = useCallback((row: string) => parentOfRow(workspace.view, row), [workspace]);
   const renderRow = useCallback(({ item }: { item: string }) => <TaskListRow row={item} reveal={reveal} />, [reveal]);
 
   function drop(row: string, above: string[]): void {
@@ -39,12 +39,10 @@ export function TasksScreen(): ReactNode {
   }
 
   return (
-    <TabScreen
-      actions={<ListsButton kind="task" />}
-      footer={<ListQuickAdd kind="task" label="Add a task" add={addToList} reveal={reveal} />}
-    >
+    <TabScreen footer={<ListQuickAdd kind="task" label="Add a task" add={addToList} reveal={reveal} />}>
       <DragList
-        rows={rows}
+        {...steady}
+        parentOf={parentOf}
         renderRow={renderRow}
         onDrop={drop}
         listProps={listProps}

@@ -1,3 +1,4 @@
+import type { RowSource } from '../../stores/steady-rows';
 import type { Shown, View } from '../../sync/view';
 import { listsOf } from '../../utils/lists';
 import { placeOf, under, type Place } from './task-edits';
@@ -8,12 +9,10 @@ export const ADD_ROW = 'add:';
 
 export interface RowOptions {
   expandedIds: readonly string[];
-  /** Parents that have just completed, and stay among the open tasks for a moment. */
-  lingeringIds: readonly string[];
   showsDone: boolean;
 }
 
-export function buildTaskRows(view: View, { expandedIds, lingeringIds, showsDone }: RowOptions): string[] {
+export function buildTaskRows(view: RowSource, { expandedIds, showsDone }: RowOptions): string[] {
   const expanded = new Set(expandedIds);
   const lists = listsOf(view, 'task');
   const rows: string[] = [];
@@ -28,7 +27,7 @@ export function buildTaskRows(view: View, { expandedIds, lingeringIds, showsDone
   for (const list of lists) {
     rows.push(list.id);
     for (const task of view.within('task', list.id)) {
-      if (task.status === 'open' || lingeringIds.includes(task.id)) add(task);
+      if (task.status === 'open') add(task);
       else done.push(task);
     }
   }
@@ -36,6 +35,11 @@ export function buildTaskRows(view: View, { expandedIds, lingeringIds, showsDone
   rows.push(DONE_ROW);
   if (showsDone) for (const task of done.sort((a, b) => (b.doneAt ?? 0) - (a.doneAt ?? 0))) add(task);
   return rows;
+}
+
+export function parentOfRow(view: View, row: string): string | undefined {
+  if (row.startsWith(ADD_ROW)) return row.slice(ADD_ROW.length);
+  return view.get('task', row)?.parentTaskId ?? undefined;
 }
 
 export function countTasks(view: View, listId: string, status: 'open' | 'done'): number {

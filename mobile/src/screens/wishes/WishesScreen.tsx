@@ -2,6 +2,7 @@ import { balanceOf } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/basics/Avatar';
 import { Button } from '../../components/basics/Button';
 import { Label } from '../../components/basics/Label';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -9,7 +10,9 @@ import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { Segments } from '../../components/forms/Segments';
 import { Card, ListCard } from '../../components/layout/Card';
 import { TabScreen } from '../../components/layout/Screen';
+import { useSteadyRecords } from '../../hooks/useSteadyRows';
 import { useMemberName, useRecords, useViewList, useWorkspace } from '../../hooks/useWorkspace';
+import { HOLD_ON_SCROLL } from '../../stores/hold';
 import type { Shown } from '../../sync/view';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { SPACE } from '../../theme/tokens';
@@ -35,11 +38,16 @@ function Balances(): ReactNode {
   return (
     <View style={styles.balances}>
       {useViewList(activeMembers).map(({ id, displayName }) => (
-        <Card key={id} accessible testID="balance" style={styles.balance}>
-          <Label kind="meta" numberOfLines={1}>
-            {displayName}
-          </Label>
-          <Label kind="title">{counted(balanceOf(id, ledger), 'point')}</Label>
+        <Card key={id} accessible style={[layout.row, styles.balance]}>
+          <View aria-hidden>
+            <Avatar memberId={id} />
+          </View>
+          <View testID="balance" style={layout.grow}>
+            <Label kind="meta" numberOfLines={1}>
+              {displayName}
+            </Label>
+            <Label kind="title">{counted(balanceOf(id, ledger), 'point')}</Label>
+          </View>
         </Card>
       ))}
     </View>
@@ -65,10 +73,11 @@ export function WishesScreen(): ReactNode {
   const navigation = useNavigation();
   const { userId } = useWorkspace().identity;
   const [whose, setWhose] = useState<keyof typeof EMPTY>('mine');
-  const all = useRecords('wish');
+  const all = useSteadyRecords('wish');
   const wishes = useMemo(() => {
     const newestFirst = all.filter(({ wisherId }) => (wisherId === userId) === (whose === 'mine')).reverse();
-    return [false, true].flatMap((isOver) => newestFirst.filter(({ status }) => (status === 'confirmed') === isOver));
+    const confirmed = newestFirst.filter(({ status }) => status === 'confirmed');
+    return [...newestFirst.filter(({ status }) => status !== 'confirmed'), ...confirmed];
   }, [all, userId, whose]);
 
   function makeWish(): void {
@@ -80,6 +89,7 @@ export function WishesScreen(): ReactNode {
     <TabScreen footer={<Button icon="plus" label="New wish" onPress={makeWish} />}>
       <FlatList
         {...VIRTUALISED}
+        {...HOLD_ON_SCROLL}
         data={wishes}
         renderItem={({ item }) => <WishRow wish={item} />}
         contentContainerStyle={layout.list}

@@ -18,6 +18,7 @@ import { CouponBadge } from './CouponBadge';
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   toggle: { minHeight: SIZE.field, gap: SPACE.md, paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
+  syncMark: { ...layout.syncMark, marginHorizontal: -SPACE.sm },
   coupon: { alignSelf: 'flex-start', marginTop: -SPACE.sm, marginLeft: SIZE.field, marginRight: SPACE.lg },
 });
 
@@ -50,7 +51,9 @@ export const ItemRow = memo(function ItemRow({ id }: { id: string }): ReactNode 
               </Label>
             )}
           </View>
-          <SyncMarks of={item} />
+          <View style={styles.syncMark}>
+            <SyncMarks of={item} />
+          </View>
         </Touchable>
         <IconButton icon="chevron-right" tone="muted" label={`Details of ${item.name}`} onPress={open} />
       </View>

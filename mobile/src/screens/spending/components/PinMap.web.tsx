@@ -48,9 +48,10 @@ export default function PinMap({ venues, tilesUrl, onOpen }: PinMapProps): React
 
   useEffect(() => {
     // A hidden screen has no size to fit into, so it fits again when it has one.
-    const fit = (): unknown =>
-      container.current?.offsetWidth &&
+    function fit(): void {
+      if (!container.current?.offsetWidth) return;
       map?.fitBounds([west, south, east, north], { padding: FIT_PADDING, animate: false });
+    }
     fit();
     return map?.on('resize', fit).unsubscribe;
   }, [map, west, south, east, north]);

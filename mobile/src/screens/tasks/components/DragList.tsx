@@ -1,16 +1,21 @@
-import { createContext, use, useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import { IconButton } from '../../../components/basics/Button';
+import { RowSlot } from '../../../components/lists/RowSlot';
 import type { Reveal } from '../../../hooks/useReveal';
 import { DRAG_HANDLE_STYLE, isFromPointer, useMeasuredRows } from '../../../services/web-quirks';
+import { endTouch, HOLD_ON_SCROLL } from '../../../stores/hold';
+import type { SteadyState } from '../../../stores/steady-rows';
 import { layout, VIRTUALISED } from '../../../theme/layout';
+import { useDrops, type OnDrop } from '../hooks/useDrops';
 
-interface Props {
-  rows: string[];
+interface Props extends SteadyState<string> {
   renderRow: (info: { item: string }) => ReactElement;
-  /** `above` is the rows that are over the dropped one, nearest first. */
-  onDrop: (row: string, above: string[]) => void;
+  onDrop: OnDrop;
+  /** The row that takes this one along when it slides away. */
+  parentOf?: (row: string) => string | undefined;
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
@@ -18,39 +23,32 @@ interface Props {
 }
 
 const DragStartContext = createContext<((drag: () => void) => () => void) | undefined>(undefined);
-const keyOf = (row: string): string => row;
 
 /** A virtual list of keys whose rows can be dragged by their handles. */
-export function DragList({ rows, renderRow, onDrop, header, footer, empty, listProps }: Props): ReactNode {
+export function DragList(props: Props): ReactNode {
+  const { rows, gone, leaving, renderRow, onDrop, parentOf, header, footer, empty, listProps } = props;
   // Only an up or down movement is the list's, so that rows can still be swiped.
   const pan = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
   const { style, whenMeasured } = useMeasuredRows();
-  // A partner's edit can shift the rows during a drag, whose indexes refer to the rows as it began.
-  const seen = useRef({ latest: rows, atDragStart: rows });
-  useEffect(() => void (seen.current.latest = rows), [rows]);
-  const startDrag = useCallback(
-    (drag: () => void) => {
-      seen.current.atDragStart = seen.current.latest;
-      return whenMeasured(drag);
-    },
-    [whenMeasured],
+  const dropProps = useDrops(rows, onDrop);
+  const renderItem = useCallback(
+    ({ item }: { item: string }) => (
+      <RowSlot isGone={gone.has(item)} isLeaving={leaving.has(item) || leaving.has(parentOf?.(item) ?? item)}>
+        {renderRow({ item })}
+      </RowSlot>
+    ),
+    [gone, leaving, parentOf, renderRow],
   );
 
-  function drop({ from, to }: { from: number; to: number }): void {
-    const others = [...seen.current.atDragStart];
-    const [row] = others.splice(from, 1);
-    if (row) onDrop(row, others.slice(0, to).reverse());
-  }
-
   return (
-    <DragStartContext value={startDrag}>
+    <DragStartContext value={whenMeasured}>
       <ReorderableList
         {...VIRTUALISED}
+        {...HOLD_ON_SCROLL}
         {...listProps}
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={renderRow}
-        onReorder={drop}
+        {...dropProps}
+        data={rows as string[]}
+        renderItem={renderItem}
         panGesture={pan}
         contentContainerStyle={[layout.list, style]}
         ListHeaderComponent={header}
@@ -66,14 +64,24 @@ export function DragHandle({ label, onMenu }: { label: string; onMenu: () => voi
   const drag = useReorderableDrag();
   const startDrag = use(DragStartContext);
   const cancel = useRef<() => void>(undefined);
+
+  function pickUp(event: GestureResponderEvent): void {
+    cancel.current = isFromPointer(event) ? startDrag?.(drag) : undefined;
+  }
+
+  function openMenu(): void {
+    endTouch('drag');
+    onMenu();
+  }
+
   return (
     <IconButton
       icon="menu"
       label={label}
       tone="outline"
       style={DRAG_HANDLE_STYLE}
-      onPress={onMenu}
-      onPressIn={(event) => void (cancel.current = isFromPointer(event) ? startDrag?.(drag) : undefined)}
+      onPress={openMenu}
+      onPressIn={pickUp}
       onPressOut={() => cancel.current?.()}
     />
   );

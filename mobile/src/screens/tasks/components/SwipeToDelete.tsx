@@ -4,6 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../../components/basics/Icon';
+import { lightHaptic } from '../../../services/haptics';
+import { useMotion } from '../../../services/motion';
+import { endTouch, startTouch } from '../../../stores/hold';
 import { SIZE, SPACE } from '../../../theme/tokens';
 
 const DELETE_DISTANCE = SIZE.target * 2;
@@ -17,17 +20,30 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
   const offset = useSharedValue(0);
   const [showsBin, setShowsBin] = useState(false);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const { duration } = useMotion();
+
+  function start(): void {
+    startTouch('swipe');
+    setShowsBin(true);
+  }
+
+  function end(isDeleted: boolean): void {
+    endTouch('swipe');
+    if (!isDeleted) return;
+    lightHaptic();
+    onDelete();
+  }
 
   // Leftward only, which leaves scrolling and the swipe that goes back alone.
   const swipe = Gesture.Pan()
     .activeOffsetX(-SPACE.md)
     .failOffsetY([-SPACE.md, SPACE.md])
-    .onStart(() => scheduleOnRN(setShowsBin, true))
+    .onStart(() => scheduleOnRN(start))
     .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
     .onEnd(({ translationX }, isReleased) => {
       // The row is still here if the deletion asks first.
-      offset.set(withTiming(0));
-      if (isReleased && translationX < -DELETE_DISTANCE) scheduleOnRN(onDelete);
+      offset.set(withTiming(0, { duration }));
+      scheduleOnRN(end, isReleased && translationX < -DELETE_DISTANCE);
     });
 
   return (

@@ -49,9 +49,10 @@ function History({ task }: { task: Shown<'task'> }): ReactNode {
   return (
     <View>
       <Label kind="meta">{`Created by ${creator} · ${formatInstant(task.createdAt)}`}</Label>
-      {task.doneAt !== null && (
-        <Label kind="meta" tone="done">{`Finished by ${finisher} · ${formatInstant(task.doneAt)}`}</Label>
-      )}
+      {/* Always one line, so that the last tick does not move the subtasks below. */}
+      <Label kind="meta" tone={task.doneAt === null ? 'muted' : 'done'} numberOfLines={1} ellipsizeMode="middle">
+        {task.doneAt === null ? 'Not finished yet' : `Finished by ${finisher} · ${formatInstant(task.doneAt)}`}
+      </Label>
     </View>
   );
 }

@@ -44,7 +44,9 @@ function TaskRow({ task }: { task: Shown<'task'> }): ReactNode {
       <TaskShell task={task} below={task.total > 0 && <Expander task={task} />}>
         <TaskText task={task} onPress={() => navigation.navigate('TaskDetail', { id: task.id })} />
         <View style={layout.row}>
-          <SyncMarks of={task} />
+          <View style={layout.syncMark}>
+            <SyncMarks of={task} />
+          </View>
           {task.assigneeId && <Avatar memberId={task.assigneeId} />}
         </View>
       </TaskShell>
