@@ -19,6 +19,7 @@ test('a field that has the cursor but no unsaved typing follows the record', asy
   await expect(ana.field('Note')).toHaveValue('Small ones\nOrganic');
   await ana.page.keyboard.type(', please');
   await expect.poll(async () => (await home.b.see(item)).note).toBe('Small ones\nOrganic, please');
+  expect((await home.b.see(item)).keptTexts).toEqual([]);
 
   await ana.field('Name').press('s');
   await ana.page.keyboard.press('Backspace');
@@ -121,6 +122,8 @@ test('unsaved typing keeps its text and cursor, and says what the partner wrote'
   await expect(ana.text('Changed while you were editing, to “three”')).toBeVisible();
   await ana.page.keyboard.type('1-');
   await expect(ana.field('Quantity')).toHaveValue('1-2 kg');
+  await ana.page.keyboard.press('Enter');
+  await expect.poll(() => home.b.see(item)).toMatchObject({ quantity: '1-2 kg', keptTexts: [{ value: 'three' }] });
 });
 
 test('deleting with an invalid field offers Undo, which brings the typing back too', async ({ ana, home, item }) => {

@@ -116,7 +116,27 @@ test('deleting the task herself reports nothing unsaved, and Undo brings half a 
 test('half a step is kept when the partner nests the task', async ({ ana, home, job }) => {
   await home.b.delete('tasks', job.step);
   await expect(ana.checkbox('Pack')).toBeHidden();
+  await ana.page.keyboard.type(' van');
   const parentTaskId = await home.b.create('tasks', { listId: home.toDo, title: 'This year' });
   await home.b.patch('tasks', job.parent, { parentTaskId });
-  await expect(ana.button(/not saved.*A subtask cannot have subtasks.*Book the/)).toBeVisible();
+  await expect(ana.button(/not saved.*A subtask cannot have subtasks.*Book the van/)).toBeVisible();
+});
+
+test('a parent that the partner completes stays open while she types, and retypes', async ({ ana, home, job }) => {
+  await home.b.patch('tasks', job.step, { status: 'done' });
+  await expect(ana.text('This task is done. Adding a subtask reopens it.')).toBeVisible();
+  await ana.page.clock.runFor(5000);
+  await ana.field('Add a subtask').fill('');
+  await ana.page.keyboard.type('Hire a van\n');
+  await expect(ana.button('Subtasks of Move house, 1 of 2 done')).toBeVisible();
+  await expect(ana.field('Add a subtask')).toBeFocused();
+  await expect.poll(() => home.b.see(job.parent)).toMatchObject({ status: 'open' });
+});
+
+test('it joins the done tasks once she has emptied the field and left it', async ({ ana, home, job }) => {
+  await home.b.patch('tasks', job.step, { status: 'done' });
+  await expect(ana.checkbox('Move house')).toBeChecked();
+  await ana.field('Add a subtask').fill('');
+  await ana.field('Add a task').click();
+  await expect(ana.checkbox('Move house')).toBeHidden();
 });

@@ -8,7 +8,7 @@ import { useReveal } from '../../hooks/useReveal';
 import { useSteadyRows } from '../../hooks/useSteadyRows';
 import { useHousehold, useWorkspace } from '../../hooks/useWorkspace';
 import { usePreferences } from '../../services/preferences';
-import { draftKey, textOf, useDrafts } from '../../stores/drafts';
+import { draftKey, useDrafts } from '../../stores/drafts';
 import type { RowSource } from '../../stores/steady-rows';
 import { InviteCard } from '../household/components/InviteCard';
 import { DragList } from './components/DragList';
@@ -23,9 +23,12 @@ export function TasksScreen(): ReactNode {
   const isAlone = useHousehold()?.memberIds.length === 1;
   const expandedIds = usePreferences((preferences) => preferences.expandedTaskIds);
   const showsDone = usePreferences((preferences) => preferences.showsDone);
-  const typedInIds = useDrafts((drafts) => expandedIds.filter((id) => textOf(drafts[draftKey(id, 'subtask')]) !== ''));
+  const typedInIds = useDrafts((drafts) => expandedIds.filter((id) => draftKey(id, 'subtask') in drafts));
   const steady = useSteadyRows(
-    useCallback((source: RowSource) => buildTaskRows(source, { expandedIds, showsDone }), [expandedIds, showsDone]),
+    useCallback(
+      (source: RowSource) => buildTaskRows(source, { expandedIds, typedInIds, showsDone }),
+      [expandedIds, typedInIds, showsDone],
+    ),
     typedInIds,
   );
   const { listProps, reveal } = useReveal(steady.rows);

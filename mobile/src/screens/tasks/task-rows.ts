@@ -9,10 +9,12 @@ export const ADD_ROW = 'add:';
 
 export interface RowOptions {
   expandedIds: readonly string[];
+  /** Parents with a new step being typed, whose field outlasts their last subtask. */
+  typedInIds: readonly string[];
   showsDone: boolean;
 }
 
-export function buildTaskRows(view: RowSource, { expandedIds, showsDone }: RowOptions): string[] {
+export function buildTaskRows(view: RowSource, { expandedIds, typedInIds, showsDone }: RowOptions): string[] {
   const expanded = new Set(expandedIds);
   const lists = listsOf(view, 'task');
   const rows: string[] = [];
@@ -20,7 +22,7 @@ export function buildTaskRows(view: RowSource, { expandedIds, showsDone }: RowOp
 
   function add(task: Shown<'task'>): void {
     rows.push(task.id);
-    if (task.total > 0 && expanded.has(task.id))
+    if (expanded.has(task.id) && (task.total > 0 || typedInIds.includes(task.id)))
       rows.push(...view.within('task', task.id).map(({ id }) => id), ADD_ROW + task.id);
   }
 
