@@ -22,12 +22,18 @@ const APP_LAYERS = [
   'theme',
 ];
 
+const HIDDEN_EFFECTS = [
+  ':not(ExpressionStatement, ForStatement) > :matches(AssignmentExpression, UpdateExpression)',
+  'UnaryExpression[operator="void"] > :not(CallExpression, ChainExpression)',
+  ':matches(IfStatement, ConditionalExpression, WhileStatement) > .test:has(CallExpression[callee.property.name=/^(push|pop|shift|unshift|splice|add|set|delete|clear)$/])',
+];
+
 const upwardImports = (root, layers) =>
   layers.flatMap((layer, index) =>
     layers.slice(0, index).map((above) => ({
       target: `${root}/${layer}`,
       from: `${root}/${above}`,
-      // The table of routes is types only, and every screen needs its own.
+      // The table of routes imports nothing of the app's, and every layer needs it.
       except: above === 'navigation' ? ['./routes.ts'] : [],
       message: 'Imports run one way: see docs/architecture.md.',
     })),
@@ -72,6 +78,13 @@ export default tseslint.config(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/unbound-method': 'off',
+      'no-multi-assign': 'error',
+      'no-nested-ternary': 'error',
+      'no-sequences': ['error', { allowInParentheses: false }],
+      'no-restricted-syntax': [
+        'error',
+        ...HIDDEN_EFFECTS.map((selector) => ({ selector, message: 'Give this side effect a statement of its own.' })),
+      ],
       'import-x/no-extraneous-dependencies': ['error', { includeTypes: true, devDependencies: false }],
     },
   },

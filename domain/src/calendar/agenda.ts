@@ -56,7 +56,9 @@ export function agendaBetween<E extends Event, T extends Due>(
 ): Map<string, AgendaEntry<E, T>[]> {
   const days = new Map<string, AgendaEntry<E, T>[]>();
   const add = (date: string, entry: AgendaEntry<E, T>): void => {
-    if (!days.get(date)?.push(entry)) days.set(date, [entry]);
+    const entries = days.get(date);
+    if (entries) entries.push(entry);
+    else days.set(date, [entry]);
   };
   for (const event of events) {
     for (const date of occurrencesBetween(event, from, to)) add(date, { event, time: event.startTime });

@@ -62,7 +62,9 @@ function byVenue(checkIns: readonly CheckIn[]): VenueSpend[] {
   const groups = new Map<string, [CheckIn, ...CheckIn[]]>();
   for (const checkIn of [...checkIns].sort((a, b) => b.createdAt - a.createdAt)) {
     const key = venueKeyOf(checkIn);
-    if (!groups.get(key)?.push(checkIn)) groups.set(key, [checkIn]);
+    const visits = groups.get(key);
+    if (visits) visits.push(checkIn);
+    else groups.set(key, [checkIn]);
   }
   return Array.from(groups, ([key, visits]) => ({
     key,

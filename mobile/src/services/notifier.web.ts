@@ -37,6 +37,8 @@ export const notifier: Notifier = {
 
   onTap(listener) {
     tapListener = listener;
-    return () => (tapListener = undefined);
+    return () => {
+      tapListener = undefined;
+    };
   },
 };

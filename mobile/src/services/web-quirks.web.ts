@@ -52,7 +52,9 @@ export function useMeasuredRows(): { style: ViewStyle; whenMeasured: (start: () 
   const [isNarrow, setNarrow] = useState(false);
   const whenMeasured = useCallback((start: () => void) => {
     setNarrow((was) => !was);
-    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(start)));
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(start);
+    });
     return () => cancelAnimationFrame(frame);
   }, []);
   return { style: { paddingRight: SPACE.lg + Number(isNarrow) / 32 }, whenMeasured };

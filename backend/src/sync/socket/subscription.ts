@@ -47,13 +47,16 @@ export class Subscription {
 
   /** Keeps a message behind the changes that are being read, since it may speak of them. */
   afterChanges(send: () => void): void {
-    void Promise.resolve(this.reading).then(() => this.peer.isOpen && send());
+    void Promise.resolve(this.reading).then(() => {
+      if (this.peer.isOpen) send();
+    });
   }
 
   /** Checks the session and membership, and sends what the database has that this socket has not. */
   refresh(): Promise<void> {
     this.isStale = true;
-    return (this.reading ??= this.readUntilCurrent());
+    this.reading ??= this.readUntilCurrent();
+    return this.reading;
   }
 
   private async readUntilCurrent(): Promise<void> {

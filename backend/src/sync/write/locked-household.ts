@@ -59,7 +59,8 @@ export class LockedHousehold {
     await saveRecords(this.transaction, this.id, [...saved.values()]);
 
     if (edits.length > 0) {
-      const to = (this.cursor = firstUpdatedAt + edits.length - 1);
+      const to = firstUpdatedAt + edits.length - 1;
+      this.cursor = to;
       await this.transaction.send('UPDATE households SET cursor = ? WHERE id = ?', [to, this.id]);
       this.transaction.afterCommit(() => this.announce({ householdId: this.id, actorId: userId, from, to, edits }));
     }

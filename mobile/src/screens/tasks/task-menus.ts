@@ -19,8 +19,9 @@ export function showAssigneeMenu(workspace: Workspace, task: Task): void {
     detail: assigneeId === identity.userId ? 'You' : undefined,
     icon: assigneeId ? 'user' : 'user-x',
     isChosen: assigneeId === task.assigneeId,
-    onPress: () =>
-      assigneeId !== task.assigneeId && attempt(() => patchRecords(workspace, 'task', [task.id], { assigneeId })),
+    onPress() {
+      if (assigneeId !== task.assigneeId) attempt(() => patchRecords(workspace, 'task', [task.id], { assigneeId }));
+    },
   });
   showMenu(isPrivate ? 'Assign this private task' : 'Assign to', [
     ...members.map(({ id, displayName }) => choice(id, displayName)),
@@ -35,7 +36,9 @@ export function showListMenu(workspace: Workspace, task: Task): void {
       label: name,
       icon: shared ? 'users' : 'lock',
       isChosen: id === task.listId,
-      onPress: () => id !== task.listId && move(workspace, task, { listId: id, parentTaskId: null }),
+      onPress() {
+        if (id !== task.listId) move(workspace, task, { listId: id, parentTaskId: null });
+      },
     })),
   );
 }
