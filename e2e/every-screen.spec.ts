@@ -124,6 +124,9 @@ for (const { width, colorScheme, textScale } of SETTINGS) {
     await visit('tasks');
     await visit('task', /^Job/);
     await visit('subtask', /^Step/);
+    const crossing = { editedAt: Date.now() - 60_000, base: { phone: 'tablet', cursor: 0 } };
+    await a.patch('tasks', parentTaskId, { note: 'Ask about the deposit first' }, crossing);
+    await visit('kept text', /crossed with another edit/);
     await phone.tap('Move or delete Second step');
     await visit('menu');
     await phone.choose('Cancel');
@@ -131,6 +134,12 @@ for (const { width, colorScheme, textScale } of SETTINGS) {
     await visit('list', 'Lists', /^Wolfe/);
     await visit('new list', 'Lists', 'New list');
     await visit('settings', 'Settings');
+    await b.delete('tasks', await a.create('tasks', { parentTaskId, title: `Deleted ${LONG}`, note: LONG }));
+    await a.delete(
+      'shopping-items',
+      await a.create('shopping-items', { listId: groceries, name: 'Oat milk', bought: true }),
+    );
+    await visit('recently deleted', 'Settings', /^Recently deleted/);
     await phone.tab('Shopping');
     await visit('shopping');
     await visit('item', /^Details of Wolfe/);

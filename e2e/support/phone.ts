@@ -1,4 +1,4 @@
-import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
+import { expect, type Browser, type BrowserContextOptions, type Locator, type Page } from '@playwright/test';
 import { PASSWORD, type Client } from '../../backend/test/support/client.ts';
 
 export const PHONE: BrowserContextOptions = {
@@ -148,6 +148,23 @@ export class Phone {
 
   setOffline(isOffline: boolean) {
     return this.page.context().setOffline(isOffline);
+  }
+
+  async goOffline() {
+    await this.setOffline(true);
+    await this.button(/Offline/).waitFor();
+  }
+
+  async goOnline() {
+    await this.setOffline(false);
+    await this.settled();
+  }
+
+  /** Waits until the server has answered every edit. */
+  async settled() {
+    const isWaiting = () =>
+      Object.entries(localStorage).some(([key, text]) => key.includes('/queue/') && !JSON.parse(text).refusal);
+    await expect.poll(() => this.page.evaluate(isWaiting)).toBe(false);
   }
 
   /** Cuts the API and the socket but not the app's own files, so that it can restart. Takes effect at the next load. */

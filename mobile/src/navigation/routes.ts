@@ -1,4 +1,4 @@
-import type { ListKind } from '@couples/domain';
+import type { ListKind, WritableEntity } from '@couples/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -24,6 +24,16 @@ export type StackRoutes = {
   SyncStatus: undefined;
   RecentlyDeleted: undefined;
 };
+
+/** Where each kind of record is shown in full. */
+export const DETAIL_SCREENS = {
+  list: 'ListDetail',
+  task: 'TaskDetail',
+  shoppingItem: 'ItemDetail',
+  checkIn: 'CheckInEditor',
+  wish: 'WishDetail',
+  event: 'EventEditor',
+} as const satisfies Record<WritableEntity, keyof StackRoutes>;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

@@ -7,12 +7,12 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { useToday } from '../hooks/useNow';
 import { useRecords, useSyncState, useWorkspace } from '../hooks/useWorkspace';
+import { DETAIL_SCREENS } from '../navigation/routes';
 import { notifier } from '../services/notifier';
 import { usePreferences } from '../services/preferences';
 import { askServer } from '../session/session-store';
 import { wordMessage, wordReminder } from './notice-wording';
 
-const SCREEN_OF = { task: 'TaskDetail', shoppingItem: 'ItemDetail', wish: 'WishDetail', event: 'EventEditor' } as const;
 /** A first download changes the events many times in a row. */
 const SETTLE_MS = 300;
 
@@ -65,7 +65,9 @@ export function useNotifications(): void {
 
   useEffect(() => {
     void checkPermission(true);
-    const appState = AppState.addEventListener('change', (state) => state === 'active' && void checkPermission(false));
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void checkPermission(false);
+    });
     return () => appState.remove();
   }, []);
 
@@ -78,5 +80,8 @@ export function useNotifications(): void {
     [workspace],
   );
 
-  useEffect(() => notifier.onTap(({ entity, id }) => navigation.navigate(SCREEN_OF[entity], { id })), [navigation]);
+  useEffect(
+    () => notifier.onTap(({ entity, id }) => navigation.navigate(DETAIL_SCREENS[entity], { id })),
+    [navigation],
+  );
 }

@@ -53,7 +53,8 @@ export function createApiClient(baseURL: string, token?: string, adapter?: Axios
 
     const { status, data } = response;
     // A body that was cut short stays a string.
-    if (status >= 500 || (status !== 204 && typeof data !== 'object')) return { kind: 'unreachable' };
+    if (status !== 204 && typeof data !== 'object') return { kind: 'unreachable' };
+    if (status >= 500) return { kind: 'unreachable', problem: (data as { message?: string }).message };
     if (status >= 400) return { ...(data as { message: string; reason?: RefusalReason }), kind: 'refused', status };
     return { kind: 'ok', body: data as Body };
   };

@@ -39,13 +39,15 @@ export function writeAccount(account: Account | undefined): Promise<void> {
   return account ? setItemAsync(ACCOUNT_KEY, JSON.stringify(account)) : deleteItemAsync(ACCOUNT_KEY);
 }
 
+/** The server is there, and has said why it cannot serve this app. */
+export class ServerProblem extends Error {}
+
 const UNREACHABLE = 'Cannot reach the server. Check your connection and try again.';
 
 /** A call that is not queued: it works now, or throws with the reason. */
 export async function askServer<Body>(call: ApiCall, token = useSession.getState().account?.token): Promise<Body> {
   const reply = await createApiClient(SERVER_URL, token)<Body>(call);
   if (reply.kind === 'ok') return reply.body;
-  throw reply.kind === 'refused'
-    ? new Refusal(reply.status as Refusal['status'], reply.message)
-    : new Error(reply.problem ?? UNREACHABLE);
+  if (reply.kind === 'refused') throw new Refusal(reply.status as Refusal['status'], reply.message);
+  throw reply.problem ? new ServerProblem(reply.problem) : new Error(UNREACHABLE);
 }

@@ -13,6 +13,7 @@ export class LocalCopy {
   /** Records that the replica has news of, and the view has not. */
   private readonly staleIds = new Set<string>();
   private shownCursor = 0;
+  private isGathering = false;
 
   constructor(
     readonly replica: Replica,
@@ -73,8 +74,20 @@ export class LocalCopy {
     this.show(ids);
   }
 
+  /** Tells the screens once of all that the work changes. */
+  gather<T>(work: () => T): T {
+    const wasGathering = this.isGathering;
+    this.isGathering = true;
+    try {
+      return work();
+    } finally {
+      this.isGathering = wasGathering;
+      this.show([]);
+    }
+  }
+
   private show(ids: string[]): void {
     this.view.refresh(this.overlay, ids);
-    this.onShown();
+    if (!this.isGathering) this.onShown();
   }
 }

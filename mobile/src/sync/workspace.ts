@@ -155,6 +155,11 @@ export class Workspace {
     return this.editor.submit(gesture, options);
   }
 
+  /** For a gesture of many writes: the screens hear of them once. */
+  inOneGo<T>(work: () => T): T {
+    return this.copy.gather(work);
+  }
+
   /** For text whose field may be gone by now: a refusal is kept with the text, like one from the server. */
   submitOrKeep(gesture: Gesture, glance?: Glance): void {
     this.refusals.submitOrKeep(gesture, glance);

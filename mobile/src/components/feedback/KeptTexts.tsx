@@ -22,6 +22,7 @@ interface Props {
 
 const useStyles = themedStyles((colors) => ({
   card: { borderColor: colors.fill, gap: SPACE.sm, paddingBottom: SPACE.sm },
+  choices: { columnGap: SPACE.lg },
 }));
 
 function KeptTextCard({ entity, id, isReadOnly, kept }: Props & { kept: KeptText }): ReactNode {
@@ -52,21 +53,12 @@ function KeptTextCard({ entity, id, isReadOnly, kept }: Props & { kept: KeptText
         </View>
       </View>
       <Label selectable>{field.kind === 'money' ? amountText(Number(kept.value)) : kept.value}</Label>
-      <View style={layout.wrap}>
-        {!isReadOnly && both() && (
-          <Button kind="link" icon="plus" label="Keep both" onPress={() => settle('Kept both', both())} />
-        )}
+      <View style={[layout.wrap, styles.choices]}>
+        {!isReadOnly && both() && <Button kind="link" label="Keep both" onPress={() => settle('Kept both', both())} />}
         {!isReadOnly && (
-          <Button
-            kind="link"
-            icon="check"
-            label="Use it"
-            onPress={() => settle(`${field.label} replaced`, kept.value)}
-          />
+          <Button kind="link" label="Use it" onPress={() => settle(`${field.label} replaced`, kept.value)} />
         )}
-        {(!isReadOnly || isOwn) && (
-          <Button kind="link" icon="x" label="Dismiss" onPress={() => settle('Version dismissed')} />
-        )}
+        {(!isReadOnly || isOwn) && <Button kind="link" label="Dismiss" onPress={() => settle('Version dismissed')} />}
       </View>
     </Card>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../components/basics/Button';
 import { MomentRow } from '../../components/dates/MomentRow';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { KeptTexts } from '../../components/feedback/KeptTexts';
 import { Field } from '../../components/forms/Field';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { Card, CardRow } from '../../components/layout/Card';
@@ -66,6 +67,7 @@ export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEdito
     >
       <FormScroll>
         <Field label="Title" autoFocus={!event} returnKeyType="done" {...form.bind('title')} />
+        {event && <KeptTexts entity="event" id={event.id} />}
         <Card>
           <MomentRow title="Date" mode="date" value={date} onChoose={(value) => form.set({ date: value })} />
           <SwitchRow icon="sun" title="All day" isOn={startTime === null} onChange={setAllDay} />

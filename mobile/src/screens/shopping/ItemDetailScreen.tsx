@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/basics/Button';
 import { MomentRow } from '../../components/dates/MomentRow';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { KeptTexts } from '../../components/feedback/KeptTexts';
 import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { AutoSaveField } from '../../components/forms/AutoSaveField';
 import { Card } from '../../components/layout/Card';
@@ -37,6 +38,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
         <AutoSaveField record={item} name="name" label="Name" isWrappingLine />
         <AutoSaveField record={item} name="quantity" label="Quantity" />
         <AutoSaveField record={item} name="note" label="Note" multiline />
+        <KeptTexts entity="shoppingItem" id={item.id} />
         <SectionHeading title="Coupon">
           <CouponBadge item={item} />
         </SectionHeading>

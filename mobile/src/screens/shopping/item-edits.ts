@@ -7,7 +7,9 @@ import type { Applied, Workspace } from '../../sync/workspace';
 export function addItems(workspace: Workspace, listId: string, lines: readonly string[], glance?: Glance): string[] {
   const names = lines.map((line) => parseOrRefuse(shoppingItemFields.shape.name, line));
   const orders = ordersAfter(workspace, workspace.view.within('shoppingItem', listId), names.length);
-  return names.map((name, at) => createRecord(workspace, 'shoppingItem', { listId, order: orders[at], name }, glance));
+  return workspace.inOneGo(() =>
+    names.map((name, at) => createRecord(workspace, 'shoppingItem', { listId, order: orders[at], name }, glance)),
+  );
 }
 
 export function clearBought(workspace: Workspace, listId: string): Applied {

@@ -2,6 +2,7 @@ import { UNNAMED_PLACE } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../components/basics/Button';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { KeptTexts } from '../../components/feedback/KeptTexts';
 import { Field } from '../../components/forms/Field';
 import { FormScroll } from '../../components/layout/FormScroll';
 import { StackScreen } from '../../components/layout/Screen';
@@ -27,6 +28,7 @@ export function CheckInEditorScreen({ route }: ScreenProps<'CheckInEditor'>): Re
         <Field label="Place name" placeholder={UNNAMED_PLACE} autoCapitalize="words" {...form.bind('venueName')} />
         <Field label={`Amount (${form.record.currency})`} inputMode="decimal" {...form.bind('amount')} />
         <Field label="Note (optional)" multiline {...form.bind('note')} />
+        <KeptTexts entity="checkIn" id={form.record.id} />
       </FormScroll>
     </StackScreen>
   );

@@ -45,7 +45,9 @@ export function addTasks(workspace: Workspace, place: Place, titles: readonly st
     throw new Refusal(409, TOO_MANY_SUBTASKS);
   }
   const orders = ordersAfter(workspace, tasksAt(workspace, place), titles.length);
-  return titles.map((title, at) => createRecord(workspace, 'task', { ...place, order: orders[at], title }, glance));
+  return workspace.inOneGo(() =>
+    titles.map((title, at) => createRecord(workspace, 'task', { ...place, order: orders[at], title }, glance)),
+  );
 }
 
 export function addToList(workspace: Workspace, listId: string, titles: readonly string[], glance?: Glance): string[] {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../components/basics/Button';
 import { Label } from '../../components/basics/Label';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
+import { KeptTexts } from '../../components/feedback/KeptTexts';
 import { SyncMarks } from '../../components/feedback/SyncMarks';
 import { Card, CardRow } from '../../components/layout/Card';
 import { FormScroll } from '../../components/layout/FormScroll';
@@ -64,6 +65,7 @@ export function WishDetailScreen({ route: { params }, navigation }: ScreenProps<
       <FormScroll>
         <Label kind="display">{wish.title}</Label>
         {wish.note.trim() !== '' && <Label selectable>{wish.note}</Label>}
+        <KeptTexts entity="wish" id={wish.id} isReadOnly={wishEditRefusal(wish, userId) !== undefined} />
         <Card>
           <CardRow icon="user" title="Wished by" value={wisher} />
           <CardRow icon="award" title="Points" value={String(wish.points)} />

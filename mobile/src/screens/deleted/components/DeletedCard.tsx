@@ -63,7 +63,9 @@ export function DeletedCard({ record }: { record: DeletedRecord }): ReactNode {
           {nameOf(record)}
         </Label>
         {'note' in fields && <NotePreview note={fields.note} />}
-        <Label kind="meta">{kindOf(record)}</Label>
+        <Label kind="meta" numberOfLines={2}>
+          {kindOf(record)}
+        </Label>
         <Label kind="meta">{`${deed}${deletedBy ? ` by ${who}` : ''} · ${formatInstant(deletedAt)}`}</Label>
         {missingHolder && <Label kind="meta">{`Restore “${missingHolder.name}” first`}</Label>}
       </View>

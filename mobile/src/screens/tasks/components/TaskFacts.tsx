@@ -5,18 +5,20 @@ import { View } from 'react-native';
 import { Button } from '../../../components/basics/Button';
 import { Label } from '../../../components/basics/Label';
 import { MomentRow } from '../../../components/dates/MomentRow';
+import { KeptTexts } from '../../../components/feedback/KeptTexts';
 import { AutoSaveField } from '../../../components/forms/AutoSaveField';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { Card, CardRow } from '../../../components/layout/Card';
 import { SectionHeading } from '../../../components/lists/SectionHeading';
-import { useMemberName, useRecord, useWorkspace } from '../../../hooks/useWorkspace';
+import { useMemberName, useRecord, useView, useWorkspace } from '../../../hooks/useWorkspace';
 import { formatInstant } from '../../../services/region';
 import { attempt, attemptWithUndo } from '../../../stores/toasts';
 import { patchRecords } from '../../../sync/edits';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
 import { TYPE } from '../../../theme/tokens';
+import { PRIVATE_ONCE_SENT } from '../../../utils/audience-wording';
 import { dueDateQuestion, dueTimeQuestion } from '../due-questions';
 import { tick } from '../task-actions';
 import { uncheckAll } from '../task-edits';
@@ -86,6 +88,7 @@ export function TaskFacts({ id }: { id: string }): ReactNode {
   const parent = useRecord('task', task?.parentTaskId);
   const list = useRecord('list', task?.listId);
   const assignee = useRecord('member', task?.assigneeId);
+  const isHiding = useView((view) => view.isPrivateOnceSent(id));
   if (!task) return null;
 
   return (
@@ -123,6 +126,7 @@ export function TaskFacts({ id }: { id: string }): ReactNode {
         hidesLabel
         multiline
       />
+      <KeptTexts entity="task" id={id} />
       <Card>
         <CardRow
           icon="user"
@@ -134,6 +138,7 @@ export function TaskFacts({ id }: { id: string }): ReactNode {
         <CardRow
           icon={list?.shared ? 'layers' : 'lock'}
           title="List"
+          detail={isHiding ? PRIVATE_ONCE_SENT : undefined}
           value={list?.name}
           onPress={parent ? undefined : () => showListMenu(workspace, task)}
         />
