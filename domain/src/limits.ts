@@ -17,6 +17,7 @@ export const LIMITS = {
   members: 6,
   listsPerHousehold: 200,
   subtasksPerTask: 200,
+  repeatEvery: 999,
   idsPerWrite: 500,
   keptTextsPerRecord: 20,
   deletedPerPage: 100,

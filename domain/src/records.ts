@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { v5 } from 'uuid';
+import type { Repeat } from './time/repeat.ts';
 
 export type ListKind = 'task' | 'shopping';
 export type WishStatus = 'open' | 'claimed' | 'fulfilled' | 'confirmed';
@@ -36,6 +37,9 @@ interface WritableFields {
     dueAt: number | null;
     allDay: boolean;
     showOnCalendar: boolean;
+    reminder: Reminder;
+    repeat: Repeat | null;
+    takeTurns: boolean;
     status: 'open' | 'done';
     doneBy: string | null;
     doneAt: number | null;

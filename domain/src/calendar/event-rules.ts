@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, patchOf, requiredText, timeSchema } from '../field-schemas.ts';
+import { dateSchema, patchOf, reminderSchema, requiredText, timeSchema } from '../field-schemas.ts';
 import { TEXT_LIMITS } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
@@ -10,7 +10,7 @@ export const eventFields = z.strictObject({
   startTime: timeSchema.nullable(),
   endTime: timeSchema.nullable(),
   repeatYearly: z.boolean(),
-  reminder: z.enum(['none', 'atTime', 'hour', 'day']),
+  reminder: reminderSchema,
 });
 
 export const eventRules: EntityRules<'event'> = {

@@ -1,10 +1,19 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, noteSchema, orderSchema, patchOf, requiredText } from '../field-schemas.ts';
+import {
+  idSchema,
+  instantSchema,
+  noteSchema,
+  orderSchema,
+  patchOf,
+  reminderSchema,
+  requiredText,
+} from '../field-schemas.ts';
 import { LIMITS, TEXT_LIMITS } from '../limits.ts';
 import { audienceOf, followList, requireContainer, requireList } from '../lists/placement.ts';
 import { changedFields, isEntity, type Stored } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 import { DAY_MS } from '../time/dates.ts';
+import { repeatSchema } from '../time/repeat.ts';
 import type { Draft } from '../write/draft.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
 import { unseenChangeOf } from '../write/history.ts';
@@ -30,6 +39,9 @@ export const taskFields = z.strictObject({
   dueAt: instantSchema.nullable(),
   allDay: z.boolean(),
   showOnCalendar: z.boolean(),
+  reminder: reminderSchema,
+  repeat: repeatSchema.nullable(),
+  takeTurns: z.boolean(),
   status: z.enum(['open', 'done']),
 });
 
@@ -48,6 +60,9 @@ export const taskRules: EntityRules<'task'> = {
     dueAt: null,
     allDay: false,
     showOnCalendar: true,
+    reminder: 'none',
+    repeat: null,
+    takeTurns: false,
     status: 'open',
     doneBy: null,
     doneAt: null,
