@@ -82,6 +82,7 @@ test('a parent that a partner completes stays open while a step is being typed i
   await ana.page.clock.runFor(3000);
   await expect(ana.field('Add a subtask')).toBeFocused();
   await ana.field('Add a subtask').clear();
+  await ana.field('Add a subtask').blur();
   await expect(ana.checkbox('Job')).toBeHidden();
 });
 
