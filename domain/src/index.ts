@@ -25,6 +25,7 @@ export * from './records.ts';
 export * from './refusal.ts';
 export * from './spending/venues.ts';
 export * from './tasks/subtasks.ts';
+export * from './tasks/task-groups.ts';
 export * from './visibility.ts';
 export * from './wire.ts';
 export * from './write/apply-write.ts';

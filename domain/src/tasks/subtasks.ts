@@ -1,4 +1,5 @@
 import type { Fields, WithId } from '../records.ts';
+import { isOverdue } from '../time/dates.ts';
 
 type Completion = Pick<Fields<'task'>, 'status' | 'doneBy' | 'doneAt'>;
 type Step = Pick<WithId<'task'>, 'id' | 'status' | 'doneAt'>;
@@ -10,6 +11,27 @@ export interface Progress {
 
 export function progressOf(subtasks: readonly Pick<Step, 'status'>[]): Progress {
   return { done: subtasks.filter(({ status }) => status === 'done').length, total: subtasks.length };
+}
+
+export interface WorkLeft {
+  /** The title of the first open subtask. */
+  next: string | undefined;
+  overdue: number;
+  /** How many open subtasks each member has, for those who have any. */
+  shares: { memberId: string; count: number }[];
+}
+
+/** What a folded parent says of its subtasks, which must be in order. */
+export function workLeftIn(subtasks: readonly Fields<'task'>[], now: number): WorkLeft {
+  const open = subtasks.filter(({ status }) => status === 'open');
+  const assigneeIds = open.flatMap(({ assigneeId }) => assigneeId ?? []);
+  return {
+    next: open[0]?.title,
+    overdue: open.filter((subtask) => isOverdue(subtask, now)).length,
+    shares: [...new Set(assigneeIds)]
+      .sort()
+      .map((memberId) => ({ memberId, count: assigneeIds.filter((id) => id === memberId).length })),
+  };
 }
 
 function finishedLast<T extends Pick<Step, 'doneAt'>>(subtasks: readonly T[]): T[] {

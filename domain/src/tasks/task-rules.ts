@@ -18,6 +18,7 @@ import type { Draft } from '../write/draft.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
 import { unseenChangeOf } from '../write/history.ts';
 import { progressOf, statusFromSubtasks } from './subtasks.ts';
+import { statusGroupsOf } from './task-groups.ts';
 
 type Task = Stored<'task'>;
 
@@ -121,7 +122,10 @@ export const taskRules: EntityRules<'task'> = {
     return { ...statusFromSubtasks(subtasks), ...progressOf(subtasks), listId };
   },
 
-  groupsOf: (task) => (task.dueAt !== null && task.showOnCalendar ? [CALENDAR_TASKS] : []),
+  groupsOf: (task) => [
+    ...statusGroupsOf(task),
+    ...(task.dueAt !== null && task.showOnCalendar ? [CALENDAR_TASKS] : []),
+  ],
 };
 
 function hasSubtasks(draft: Draft, task: Task): boolean {

@@ -13,12 +13,14 @@ export const TOPIC_OF: Record<NoticeKind, NotificationTopic> = {
   wishFulfilled: 'wishes',
 };
 
-const REMEMBERED_EXPANSIONS = 200;
+const REMEMBERED_TASKS = 200;
 
 interface Preferences {
   /** Whose these are. */
   userId: string | null;
   expandedTaskIds: string[];
+  /** Parents whose done subtasks are hidden. */
+  hidingDoneIds: string[];
   showsDone: boolean;
   chosenLists: { task?: string; shopping?: string };
   muted: NotificationTopic[];
@@ -28,6 +30,7 @@ interface Preferences {
 const DEFAULTS: Preferences = {
   userId: null,
   expandedTaskIds: [],
+  hidingDoneIds: [],
   showsDone: false,
   chosenLists: {},
   muted: [],
@@ -61,12 +64,16 @@ export function resetPreferences(userId: string | null): void {
   usePreferences.setState({ ...DEFAULTS, userId });
 }
 
+function toggled(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id].slice(-REMEMBERED_TASKS);
+}
+
 export function toggleExpanded(id: string): void {
-  usePreferences.setState(({ expandedTaskIds: ids }) => ({
-    expandedTaskIds: ids.includes(id)
-      ? ids.filter((other) => other !== id)
-      : [...ids, id].slice(-REMEMBERED_EXPANSIONS),
-  }));
+  usePreferences.setState(({ expandedTaskIds }) => ({ expandedTaskIds: toggled(expandedTaskIds, id) }));
+}
+
+export function toggleHidingDone(id: string): void {
+  usePreferences.setState(({ hidingDoneIds }) => ({ hidingDoneIds: toggled(hidingDoneIds, id) }));
 }
 
 export function chooseList(kind: 'task' | 'shopping', id: string): void {

@@ -15,6 +15,7 @@ export const REGION = {
 
 const DATE_STYLES = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
   dayAndYear: { day: 'numeric', month: 'short', year: 'numeric' },
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
@@ -48,6 +49,14 @@ export function formatDay(date: string, time?: string | null): string {
     NEAR_DAYS[daysBetween(today, date)] ??
     formatDate(date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayAndYear', date);
   return time ? `${day}, ${formatTime(time)}` : day;
+}
+
+/** For a badge: a weekday within the coming week, and otherwise the day and month. */
+export function formatShortDay(date: string): string {
+  const ahead = daysBetween(localDateOf(Date.now()), date);
+  if (ahead === 0) return 'Today';
+  if (ahead > 0 && ahead < 7) return formatDate('weekday', date);
+  return formatDate(Math.abs(ahead) < 183 ? 'dayAndMonth' : 'dayAndYear', date);
 }
 
 export function formatInstant(instant: number): string {

@@ -1,7 +1,8 @@
-import type { EntityName } from '@couples/domain';
+import { compareOrder, containerOf, findRules, type EntityName } from '@couples/domain';
 import { createStore, type StoreApi } from 'zustand';
 import { useMotion } from '../services/motion';
-import type { AnyShown, Shown, View } from '../sync/view';
+import { usePreferences } from '../services/preferences';
+import type { AnyShown, Shown, View, WritableShown } from '../sync/view';
 import type { Workspace } from '../sync/workspace';
 import { extendHold, useHold } from './hold';
 
@@ -18,10 +19,17 @@ export interface SteadyState<Row> {
 
 const NONE: ReadonlySet<never> = new Set();
 
-/** A subtask does not count, since it stays where it is when ticked. */
+/** A subtask stays where it is when ticked, so it counts only where done ones are hidden. */
 function isTicked(record: AnyShown | undefined): boolean {
-  if (record?.entity === 'task') return record.status === 'done' && record.parentTaskId === null;
-  return record?.entity === 'shoppingItem' && record.bought;
+  if (record?.entity !== 'task') return record?.entity === 'shoppingItem' && record.bought;
+  if (record.status === 'open') return false;
+  return record.parentTaskId === null || usePreferences.getState().hidingDoneIds.includes(record.parentTaskId);
+}
+
+function isFiledIn(record: AnyShown, group: string): boolean {
+  if (containerOf({ entity: record.entity, fields: record }) === group) return true;
+  const groups = findRules(record.entity)?.groupsOf?.(record as WritableShown) ?? [];
+  return groups.includes(group);
 }
 
 function startsWith<Row>(rows: readonly Row[], start: readonly Row[]): boolean {
@@ -69,9 +77,16 @@ export class SteadyRows<Row> {
     if (this.beforeTick.size === 0) return this.build(view);
     return this.build({
       get: (entity, id) => view.get(entity, id),
-      within: <E extends EntityName>(entity: E, containerId?: string) =>
-        view.within(entity, containerId).map((record) => (this.beforeTick.get(record.id) ?? record) as Shown<E>),
+      within: (entity, group = entity) => this.withinBeforeTicks(entity, group),
     });
+  }
+
+  /** A tick can move a record to another group, so each is put back into those that it was in. */
+  private withinBeforeTicks<E extends EntityName>(entity: E, group: string): readonly Shown<E>[] {
+    const { view } = this.workspace;
+    const others = view.within(entity, group).filter(({ id }) => !this.beforeTick.has(id));
+    const ticked = [...this.beforeTick.values()].filter((was) => isFiledIn(was, group) && view.get(entity, was.id));
+    return ticked.length === 0 ? others : [...others, ...(ticked as unknown as Shown<E>[])].sort(compareOrder);
   }
 
   private noteTick(before: AnyShown, after: AnyShown): void {

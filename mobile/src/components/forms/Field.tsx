@@ -13,6 +13,8 @@ export interface InputProps extends TextInputProps {
   label: string;
   value: string;
   problem?: string;
+  /** Has no box of its own, for a field that is a line of a card. */
+  isBare?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -29,11 +31,18 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     outlineColor: colors.action,
   },
+  bare: {
+    minHeight: SIZE.target,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.md - 1,
+    borderRadius: RADIUS.row,
+    borderColor: colors.surface,
+  },
   invalid: { borderColor: colors.danger },
 }));
 
 /** A text box whose label only screen readers get. */
-export function Input({ label, problem, style, ...input }: InputProps): ReactNode {
+export function Input({ label, problem, isBare, style, ...input }: InputProps): ReactNode {
   const styles = useStyles();
   return (
     <TextInput
@@ -41,7 +50,13 @@ export function Input({ label, problem, style, ...input }: InputProps): ReactNod
       aria-invalid={problem !== undefined}
       placeholderTextColor={useColors().muted}
       {...input}
-      style={[styles.input, input.multiline && GROWING_INPUT_STYLE, problem !== undefined && styles.invalid, style]}
+      style={[
+        styles.input,
+        isBare && styles.bare,
+        input.multiline && GROWING_INPUT_STYLE,
+        problem !== undefined && styles.invalid,
+        style,
+      ]}
     />
   );
 }

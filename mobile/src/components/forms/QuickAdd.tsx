@@ -14,6 +14,8 @@ interface Props extends QuickAddOptions {
   label: string;
   /** Shown while there is text. */
   hint?: string;
+  /** Drawn as the last line of a card. */
+  isBare?: boolean;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -22,7 +24,7 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** Return adds and keeps the cursor. The field is multi-line so that a paste keeps its lines, and adds each. */
-export function QuickAdd({ label, hint, ...options }: Props): ReactNode {
+export function QuickAdd({ label, hint, isBare = false, ...options }: Props): ReactNode {
   const styles = useStyles();
   const { place } = options;
   const { text, problem, warning, type, submit, submitAnyway, leave } = useQuickAdd(options);
@@ -51,6 +53,7 @@ export function QuickAdd({ label, hint, ...options }: Props): ReactNode {
           problem={warning ?? problem}
           onChangeText={type}
           onBlur={leave}
+          isBare={isBare}
           multiline
           returnKeyType="done"
           {...submitOnReturn}
@@ -59,8 +62,8 @@ export function QuickAdd({ label, hint, ...options }: Props): ReactNode {
         <IconButton
           icon="plus"
           label="Add"
-          tone="onFill"
-          style={styles.button}
+          tone={isBare ? 'action' : 'onFill'}
+          style={!isBare && styles.button}
           onPress={() => {
             submit();
             input.current?.focus();

@@ -7,17 +7,20 @@ import { useReveal } from '../../hooks/useReveal';
 import { useSteadyRows } from '../../hooks/useSteadyRows';
 import { useView, useWorkspace } from '../../hooks/useWorkspace';
 import type { ScreenProps } from '../../navigation/routes';
+import { usePreferences } from '../../services/preferences';
 import { showMenu } from '../../stores/dialogs';
 import type { RowSource } from '../../stores/steady-rows';
 import { AddSubtask } from './components/AddSubtask';
 import { DragList } from './components/DragList';
-import { SubtaskEditorRow } from './components/SubtaskEditorRow';
+import { StepEditorRow } from './components/StepRow';
 import { TaskFacts } from './components/TaskFacts';
+import { TaskFootnotes } from './components/TaskFootnotes';
 import { move, remove } from './task-actions';
 import { placeOf } from './task-edits';
 import { levelChoices } from './task-menus';
+import { shownSteps } from './task-rows';
 
-const renderSubtask = ({ item }: { item: string }): ReactElement => <SubtaskEditorRow id={item} />;
+const renderSubtask = ({ item }: { item: string }): ReactElement => <StepEditorRow id={item} />;
 
 function TaskPending({ id }: { id: string }): ReactNode {
   return <SyncMarks of={{ pending: useView((view) => view.get('task', id)?.pending ?? false) }} />;
@@ -28,8 +31,9 @@ export function TaskDetailScreen({ route: { params }, navigation }: ScreenProps<
   const workspace = useWorkspace();
   const { id } = params;
   const parentTaskId = useView((view) => view.get('task', id)?.parentTaskId);
+  const hidingDoneIds = usePreferences((preferences) => preferences.hidingDoneIds);
   const steady = useSteadyRows(
-    useCallback((view: RowSource) => view.within('task', id).map((subtask) => subtask.id), [id]),
+    useCallback((view: RowSource) => shownSteps(view, id, hidingDoneIds).map((step) => step.id), [id, hidingDoneIds]),
   );
   const { listProps, reveal } = useReveal(steady.rows);
   if (parentTaskId === undefined) return <GoneScreen title="Task" canBePrivate />;
@@ -67,6 +71,7 @@ export function TaskDetailScreen({ route: { params }, navigation }: ScreenProps<
         onDrop={drop}
         listProps={listProps}
         header={<TaskFacts id={id} />}
+        footer={<TaskFootnotes id={id} />}
       />
     </StackScreen>
   );

@@ -22,12 +22,13 @@ export function TasksScreen(): ReactNode {
   const { chosen } = useLists('task');
   const isAlone = useHousehold()?.memberIds.length === 1;
   const expandedIds = usePreferences((preferences) => preferences.expandedTaskIds);
+  const hidingDoneIds = usePreferences((preferences) => preferences.hidingDoneIds);
   const showsDone = usePreferences((preferences) => preferences.showsDone);
   const typedInIds = useDrafts((drafts) => expandedIds.filter((id) => draftKey(id, 'subtask') in drafts));
   const steady = useSteadyRows(
     useCallback(
-      (source: RowSource) => buildTaskRows(source, { expandedIds, typedInIds, showsDone }),
-      [expandedIds, typedInIds, showsDone],
+      (source: RowSource) => buildTaskRows(source, { expandedIds, hidingDoneIds, typedInIds, showsDone }),
+      [expandedIds, hidingDoneIds, typedInIds, showsDone],
     ),
     typedInIds,
   );

@@ -1,6 +1,7 @@
 import {
   isEntity,
   LIMITS,
+  openTasksGroup,
   orderAtEnd,
   parseOrRefuse,
   positionsForMove,
@@ -34,8 +35,9 @@ export function isAt(task: Task | undefined, place: Place): boolean {
   return task?.listId === place.listId && task.parentTaskId === place.parentTaskId;
 }
 
-function tasksAt({ view }: Workspace, place: Place): readonly Task[] {
-  return view.within('task', place.parentTaskId ?? place.listId);
+/** The tasks that stand in order there. Done subtasks stay among the others, but done tasks are listed apart. */
+export function tasksAt({ view }: Workspace, place: Place): readonly Task[] {
+  return view.within('task', place.parentTaskId ?? openTasksGroup(place.listId));
 }
 
 /** Adds all of the titles, in order, or refuses before adding any. */

@@ -1,3 +1,4 @@
+import { usePreferences } from '../../services/preferences';
 import { showMenu, type Choice } from '../../stores/dialogs';
 import { attempt } from '../../stores/toasts';
 import { patchRecords } from '../../sync/edits';
@@ -6,7 +7,8 @@ import type { Workspace } from '../../sync/workspace';
 import { listsOf } from '../../utils/lists';
 import { activeMembers } from '../../utils/members';
 import { move, remove } from './task-actions';
-import { placeOf, under } from './task-edits';
+import { placeOf, tasksAt, under } from './task-edits';
+import { shownSteps } from './task-rows';
 
 type Task = Shown<'task'>;
 
@@ -77,9 +79,9 @@ export function levelChoices(workspace: Workspace, task: Task): Choice[] {
 }
 
 function reorderChoices(workspace: Workspace, task: Task): (Choice | undefined)[] {
-  const siblings = workspace.view.within('task', task.parentTaskId ?? task.listId);
-  // Done subtasks stay among the others, but done tasks are listed apart.
-  const shown = task.parentTaskId ? siblings : siblings.filter(({ status }) => status === 'open');
+  const shown = task.parentTaskId
+    ? shownSteps(workspace.view, task.parentTaskId, usePreferences.getState().hidingDoneIds)
+    : tasksAt(workspace, placeOf(task));
   const index = shown.findIndex(({ id }) => id === task.id);
   if (index < 0) return [];
   const putAfter = (other: Task | undefined) => () => move(workspace, task, placeOf(task), other?.id ?? null);

@@ -1,7 +1,10 @@
+import { compareOrder, DONE_TASK_GROUPS, openTasksGroup } from '@couples/domain';
 import type { RowSource } from '../../stores/steady-rows';
 import type { Shown, View } from '../../sync/view';
 import { listsOf } from '../../utils/lists';
 import { placeOf, under, type Place } from './task-edits';
+
+type Task = Shown<'task'>;
 
 // The Tasks tab is one flat list of keys: a task's or a list's id, `DONE_ROW`, or `ADD_ROW` and a parent's id.
 export const DONE_ROW = 'done';
@@ -9,43 +12,55 @@ export const ADD_ROW = 'add:';
 
 export interface RowOptions {
   expandedIds: readonly string[];
+  hidingDoneIds: readonly string[];
   /** Parents with a new step being typed, whose field outlasts their last subtask. */
   typedInIds: readonly string[];
   showsDone: boolean;
 }
 
-export function buildTaskRows(view: RowSource, { expandedIds, typedInIds, showsDone }: RowOptions): string[] {
+export function shownSteps(view: RowSource, parentId: string, hidingDoneIds: readonly string[]): readonly Task[] {
+  const steps = view.within('task', parentId);
+  return hidingDoneIds.includes(parentId) ? steps.filter(({ status }) => status === 'open') : steps;
+}
+
+/** The latest first. It reads every one of them, so it is only for when they are asked for. */
+export function doneTasks(view: RowSource): Task[] {
+  const listIds = new Set(listsOf(view, 'task').map(({ id }) => id));
+  return DONE_TASK_GROUPS.flatMap((group) => view.within('task', group))
+    .filter(({ listId }) => listIds.has(listId))
+    .sort((a, b) => (b.doneAt ?? 0) - (a.doneAt ?? 0) || compareOrder(a, b));
+}
+
+export function countDoneTasks(view: View): number {
+  return DONE_TASK_GROUPS.reduce((count, group) => count + view.within('task', group).length, 0);
+}
+
+export function buildTaskRows(view: RowSource, options: RowOptions): string[] {
+  const { expandedIds, hidingDoneIds, typedInIds, showsDone } = options;
   const expanded = new Set(expandedIds);
   const lists = listsOf(view, 'task');
   const rows: string[] = [];
-  const done: Shown<'task'>[] = [];
 
-  function add(task: Shown<'task'>): void {
+  function add(task: Task): void {
     rows.push(task.id);
     if (expanded.has(task.id) && (task.total > 0 || typedInIds.includes(task.id)))
-      rows.push(...view.within('task', task.id).map(({ id }) => id), ADD_ROW + task.id);
+      rows.push(...shownSteps(view, task.id, hidingDoneIds).map(({ id }) => id), ADD_ROW + task.id);
   }
 
   for (const list of lists) {
     rows.push(list.id);
-    for (const task of view.within('task', list.id)) {
-      if (task.status === 'open') add(task);
-      else done.push(task);
-    }
+    for (const task of view.within('task', openTasksGroup(list.id))) add(task);
   }
-  if (done.length === 0) return rows.length > lists.length ? rows : [];
+  const hasDone = DONE_TASK_GROUPS.some((group) => view.within('task', group).length > 0);
+  if (!hasDone) return rows.length > lists.length ? rows : [];
   rows.push(DONE_ROW);
-  if (showsDone) for (const task of done.sort((a, b) => (b.doneAt ?? 0) - (a.doneAt ?? 0))) add(task);
+  if (showsDone) for (const task of doneTasks(view)) add(task);
   return rows;
 }
 
 export function parentOfRow(view: View, row: string): string | undefined {
   if (row.startsWith(ADD_ROW)) return row.slice(ADD_ROW.length);
   return view.get('task', row)?.parentTaskId ?? undefined;
-}
-
-export function countTasks(view: View, listId: string, status: 'open' | 'done'): number {
-  return view.within('task', listId).reduce((count, task) => count + Number(task.status === status), 0);
 }
 
 interface Landing {
@@ -74,7 +89,7 @@ export function landingOf(
   // Dropped among the done tasks, it goes to the end of the open ones.
   for (const row of above.slice(above.indexOf(DONE_ROW) + 1)) {
     const neighbour = view.get('task', row);
-    if (neighbour && !neighbour.parentTaskId) return { place: placeOf(neighbour), afterId: row };
+    if (neighbour?.status === 'open' && !neighbour.parentTaskId) return { place: placeOf(neighbour), afterId: row };
     if (view.get('list', row)) return { place: { listId: row, parentTaskId: null }, afterId: null };
   }
   const [first] = listsOf(view, 'task');

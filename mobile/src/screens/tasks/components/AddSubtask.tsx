@@ -7,10 +7,11 @@ import { addTasks, under } from '../task-edits';
 
 interface Props {
   parentId: string;
+  isBare?: boolean;
   onAdded?: (id: string | undefined) => void;
 }
 
-export function AddSubtask({ parentId, onAdded }: Props): ReactNode {
+export function AddSubtask({ parentId, isBare, onAdded }: Props): ReactNode {
   const workspace = useWorkspace();
   const parent = useRecord('task', parentId);
   if (!parent) return null;
@@ -26,6 +27,7 @@ export function AddSubtask({ parentId, onAdded }: Props): ReactNode {
       draftKey={draftKey(parentId, 'subtask')}
       place={{ entity: 'task', id: parentId, name: parent.title }}
       hint={parent.status === 'done' ? 'This task is done. Adding a subtask reopens it.' : undefined}
+      isBare={isBare}
       onAdd={add}
     />
   );

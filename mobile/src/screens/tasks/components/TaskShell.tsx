@@ -1,4 +1,3 @@
-import { dueParts, isOverdue } from '@couples/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,23 +5,23 @@ import { IconButton } from '../../../components/basics/Button';
 import { Label, NotePreview } from '../../../components/basics/Label';
 import { Touchable } from '../../../components/basics/Touchable';
 import { Checkbox } from '../../../components/forms/Checkbox';
-import { Card } from '../../../components/layout/Card';
-import { useNow, useToday } from '../../../hooks/useNow';
+import { CardPart, type Part } from '../../../components/layout/CardPart';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import { formatDay } from '../../../services/region';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
 import { themedStyles } from '../../../theme/theme';
 import { RADIUS, SIZE, SPACE } from '../../../theme/tokens';
+import { useIsOverdue } from '../hooks/useIsOverdue';
 import { remove, tick } from '../task-actions';
 import { showRowMenu } from '../task-menus';
 import { DragHandle } from './DragList';
+import { StepDivider } from './StepDivider';
 import { SwipeToDelete } from './SwipeToDelete';
-
-type Task = Shown<'task'>;
+import { TaskMeta, type MetaProps } from './TaskMeta';
 
 const useStyles = themedStyles((colors) => ({
-  line: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.field },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  tall: { minHeight: SIZE.field },
   // It stops short of the card's corners, where a border would bend.
   stripe: {
     position: 'absolute',
@@ -33,41 +32,42 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.danger,
   },
   text: { alignSelf: 'stretch', paddingVertical: SPACE.sm, paddingRight: SPACE.xs },
+  // Two lines fit in the height of one target.
+  lightText: { paddingVertical: SPACE.xs / 2, paddingRight: 0 },
 }));
 
-function useIsOverdue(task: Task): boolean {
-  return useNow((now) => isOverdue(task, now));
+interface TextProps extends MetaProps {
+  label?: string;
+  /** For a subtask inside its parent's card. */
+  isLight?: boolean;
+  onPress: () => void;
 }
 
-export function TaskText({ task, label, onPress }: { task: Task; label?: string; onPress: () => void }): ReactNode {
+export function TaskText({ label, isLight, onPress, ...meta }: TextProps): ReactNode {
   const styles = useStyles();
-  const isLate = useIsOverdue(task);
-  useToday();
-  const due = dueParts(task);
+  const { task } = meta;
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[layout.grow, styles.text]}>
+    <Touchable aria-label={label} onPress={onPress} style={[layout.grow, styles.text, isLight && styles.lightText]}>
       <Label isStruck={task.status === 'done'} numberOfLines={4}>
         {task.title}
       </Label>
-      {due && (
-        <Label kind="meta" tone={isLate ? 'danger' : 'muted'}>
-          {`${isLate ? 'Overdue · ' : ''}${formatDay(due.date, due.time)}`}
-        </Label>
-      )}
+      <TaskMeta {...meta} />
       <NotePreview note={task.note} />
     </Touchable>
   );
 }
 
 interface Props {
-  task: Task;
+  task: Shown<'task'>;
+  /** `top` for a parent whose subtasks follow, and `middle` for each of those. */
+  part?: Part;
   /** Between the checkbox and the handle. */
   children: ReactNode;
   below?: ReactNode;
 }
 
 /** What every row of a task or subtask has: a checkbox, a swipe to delete, and a handle with a menu. */
-export function TaskShell({ task, children, below }: Props): ReactNode {
+export function TaskShell({ task, part = 'whole', children, below }: Props): ReactNode {
   const styles = useStyles();
   const workspace = useWorkspace();
   const navigation = useNavigation();
@@ -79,9 +79,10 @@ export function TaskShell({ task, children, below }: Props): ReactNode {
   const hasOrder = task.status === 'open' || task.parentTaskId !== null;
   return (
     <SwipeToDelete onDelete={() => remove(workspace, task)}>
-      <Card testID={task.parentTaskId ? 'subtask' : 'task'}>
+      <CardPart part={part} testID={task.parentTaskId ? 'subtask' : 'task'}>
+        {part === 'middle' && <StepDivider />}
         {isLate && <View testID="overdue-stripe" style={styles.stripe} />}
-        <View style={styles.line}>
+        <View style={[styles.line, part !== 'middle' && styles.tall]}>
           <Checkbox label={task.title} isTicked={task.status === 'done'} onToggle={() => tick(workspace, task)} />
           {children}
           {hasOrder ? (
@@ -91,7 +92,7 @@ export function TaskShell({ task, children, below }: Props): ReactNode {
           )}
         </View>
         {below}
-      </Card>
+      </CardPart>
     </SwipeToDelete>
   );
 }
