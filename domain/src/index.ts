@@ -20,6 +20,7 @@ export * from './limits.ts';
 export * from './money/amounts.ts';
 export * from './household/notices.ts';
 export * from './lists/ordering.ts';
+export * from './lists/outline.ts';
 export * from './palette.ts';
 export * from './records.ts';
 export * from './refusal.ts';

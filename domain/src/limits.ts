@@ -18,6 +18,7 @@ export const LIMITS = {
   listsPerHousehold: 200,
   subtasksPerTask: 200,
   repeatEvery: 999,
+  linesPerPaste: 500,
   idsPerWrite: 500,
   keptTextsPerRecord: 20,
   deletedPerPage: 100,

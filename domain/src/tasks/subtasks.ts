@@ -59,14 +59,3 @@ export function toggleOf(task: Step, subtasks: readonly Step[]): { ids: string[]
   const targets = status === 'done' ? subtasks.filter((step) => step.status === 'open') : finishedLast(subtasks);
   return { ids: targets.map(({ id }) => id), status };
 }
-
-// A number is a marker only with its dot or bracket and a space, so "2 coats" and "1.5 litres" keep theirs.
-const LIST_MARKER = /^(?:(?:[-*+–—]|\d{1,3}[.)])(?:\s+|$)|[•◦▪‣·]\s*)?(?:(?:\[[ xX]?\]|[☐☑☒✓✔])\s*)?/;
-
-/** The steps in pasted text: one a line, without bullets, numbering or checkboxes. */
-export function stepsFromText(text: string): string[] {
-  return text
-    .split(/[\r\n\u2028\u2029]+/)
-    .map((line) => line.trim().replace(LIST_MARKER, ''))
-    .filter((line) => line !== '');
-}

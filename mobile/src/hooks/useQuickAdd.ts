@@ -1,6 +1,7 @@
-import { asOneLine, isBlank, Refusal, stepsFromText } from '@couples/domain';
-import { useEffect, useState } from 'react';
+import { checkPasteLength, isBlank, plainLines, readOutline, Refusal, type OutlineLine } from '@couples/domain';
+import { useEffect, useRef, useState } from 'react';
 import { announce } from '../services/web-quirks';
+import type { Added } from '../stores/as-one-edit';
 import {
   allDrafts,
   continueDraft,
@@ -11,8 +12,10 @@ import {
   useDrafts,
   type FieldDraft,
 } from '../stores/drafts';
+import { showToast } from '../stores/toasts';
 import type { Glance } from '../sync/glance';
 import type { Workspace } from '../sync/workspace';
+import { hasLineBreak, readChange, type Selection } from '../utils/pasted-text';
 import { useSyncState, useWorkspace } from './useWorkspace';
 
 /** The list or task that a quick add adds to. */
@@ -26,7 +29,7 @@ export interface QuickAddOptions {
   draftKey: string;
   place: AddPlace | undefined;
   /** Adds all of the lines to the place, or throws a Refusal. */
-  onAdd: (lines: string[], glance: Glance | undefined) => void;
+  onAdd: (lines: OutlineLine[], glance: Glance | undefined) => Added;
 }
 
 interface QuickAddState {
@@ -35,6 +38,7 @@ interface QuickAddState {
   /** Why the text will not go to the place on show until the user says so. */
   warning: string | undefined;
   type(text: string): void;
+  select(selection: Selection): void;
   submit(): void;
   submitAnyway(): void;
   leave(): void;
@@ -51,11 +55,6 @@ function warningFor({ view, store }: Workspace, draft?: FieldDraft, place?: AddP
   return isSharedNow ? `You typed this in private, and “${place.name}” is shared now.` : undefined;
 }
 
-function linesOf(text: string): string[] {
-  if (text.trim() === '') return [];
-  return asOneLine(text) === text ? [text] : stepsFromText(text).filter((line) => !isBlank(line));
-}
-
 function dropIfEmpty(key: string): void {
   if (textOf(allDrafts()[key]) === '') dropDraft(key);
 }
@@ -66,6 +65,7 @@ export function useQuickAdd({ draftKey: key, place, onAdd }: QuickAddOptions): Q
   const draft = useDrafts((drafts) => drafts[key]);
   const warning = useSyncState(() => warningFor(workspace, draft, place));
   const [problem, setProblem] = useState<string>();
+  const selections = useRef<Selection[]>([]);
   useEffect(() => {
     dropIfEmpty(key);
     return () => dropIfEmpty(key);
@@ -76,37 +76,67 @@ export function useQuickAdd({ draftKey: key, place, onAdd }: QuickAddOptions): Q
     putDraft(key, newDraft(workspace, { target, saved: '' }, text));
   }
 
-  function submit(): void {
-    // From the store, since a fast Return can come before the last letter has rendered.
+  function keep(text: string): void {
+    const before = allDrafts()[key];
+    if (before && textOf(before) !== '') putDraft(key, continueDraft(workspace, before, text));
+    else beginHere(text);
+  }
+
+  /** Says why, and returns false, if nothing could be added. */
+  function tryToAdd(add: (glance: Glance | undefined) => void): boolean {
     const current = allDrafts()[key];
     const reason = warningFor(workspace, current, place);
     if (reason) {
       announce(reason);
-      return;
+      return false;
     }
-    const lines = linesOf(textOf(current));
     try {
-      if (lines.length > 0) onAdd(lines, current?.glance);
-      dropDraft(key);
+      add(current?.glance);
       setProblem(undefined);
+      return true;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       setProblem(error.message);
+      return false;
     }
+  }
+
+  function addList(list: string, glance: Glance | undefined): void {
+    const lines = readOutline(list);
+    if (lines.length === 0) return;
+    checkPasteLength(lines);
+    const { summary, undo } = onAdd(lines, glance);
+    showToast(`Added ${summary}`, undo);
+  }
+
+  function addTyped(text: string, glance: Glance | undefined): void {
+    if (text.trim() !== '') onAdd(plainLines([text]), glance);
+  }
+
+  function submit(): void {
+    // From the store, since a fast Return can come before the last letter has rendered.
+    const text = textOf(allDrafts()[key]);
+    const add = hasLineBreak(text) ? addList : addTyped;
+    if (tryToAdd((glance) => add(text, glance))) dropDraft(key);
+  }
+
+  function type(changed: string): void {
+    const { text, list } = readChange(textOf(allDrafts()[key]), changed, selections.current);
+    selections.current = selections.current.slice(0, 1);
+    setProblem(undefined);
+    keep(text);
+    if (list === undefined || tryToAdd((glance) => addList(list, glance))) return;
+    // What was typed goes last, so that the pasted lines keep their numbers.
+    keep(isBlank(text) ? list : `${list.trimEnd()}\n${text.trimStart()}`);
   }
 
   return {
     text: textOf(draft),
     problem,
     warning,
-    type(text) {
-      const before = allDrafts()[key];
-      setProblem(undefined);
-      if (before && textOf(before) !== '') putDraft(key, continueDraft(workspace, before, text));
-      else beginHere(text);
-      // A paste that was refused stays put while it is being corrected.
-      const isNewPaste = stepsFromText(text).length > 1 && stepsFromText(textOf(before)).length <= 1;
-      if (isNewPaste) submit();
+    type,
+    select(selection) {
+      selections.current = [selection, ...selections.current.slice(0, 1)];
     },
     submit,
     submitAnyway() {

@@ -1,8 +1,8 @@
 import {
   holderOf,
   isBlank,
+  readOutline,
   Refusal,
-  stepsFromText,
   WRITABLE_ENTITIES,
   type Gesture,
   type Patch,
@@ -51,7 +51,7 @@ function hasLostItsPlace({ view }: Workspace, { entity, id, field }: DraftTarget
 function writesOf(workspace: Workspace, { entity, id, field }: DraftTarget, draft: FieldDraft): Gesture[] {
   if (typeof draft.value === 'string' && isBlank(draft.value)) return [];
   if (!field) {
-    return stepsFromText(textOf(draft)).map((title) => ({
+    return readOutline(textOf(draft)).map(({ text: title }) => ({
       op: 'create',
       entity: 'task',
       id: workspace.newId(),

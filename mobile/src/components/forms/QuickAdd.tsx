@@ -27,7 +27,7 @@ const useStyles = themedStyles((colors) => ({
 export function QuickAdd({ label, hint, isBare = false, ...options }: Props): ReactNode {
   const styles = useStyles();
   const { place } = options;
-  const { text, problem, warning, type, submit, submitAnyway, leave } = useQuickAdd(options);
+  const { text, problem, warning, type, select, submit, submitAnyway, leave } = useQuickAdd(options);
   const isPrivate = useView((view) => place !== undefined && view.isPrivate(place.id));
   const input = useRef<TextInput>(null);
   const submitOnReturn = useSubmitOnReturn(submit);
@@ -52,6 +52,7 @@ export function QuickAdd({ label, hint, isBare = false, ...options }: Props): Re
           value={text}
           problem={warning ?? problem}
           onChangeText={type}
+          onSelectionChange={({ nativeEvent }) => select(nativeEvent.selection)}
           onBlur={leave}
           isBare={isBare}
           multiline

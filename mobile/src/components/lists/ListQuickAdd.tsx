@@ -1,9 +1,10 @@
-import { Refusal, type ListKind } from '@couples/domain';
+import { Refusal, type ListKind, type OutlineLine } from '@couples/domain';
 import { useEffect, type ReactNode } from 'react';
 import { useLists } from '../../hooks/useLists';
 import type { Reveal } from '../../hooks/useReveal';
 import { useSyncState, useWorkspace } from '../../hooks/useWorkspace';
 import { chooseList } from '../../services/preferences';
+import type { Added } from '../../stores/as-one-edit';
 import { allDrafts, textOf, useDrafts } from '../../stores/drafts';
 import { showToast } from '../../stores/toasts';
 import type { Glance } from '../../sync/glance';
@@ -14,8 +15,8 @@ import { ListChooser } from './ListChooser';
 interface Props {
   kind: ListKind;
   label: string;
-  /** Adds all of the lines and returns their ids, or throws a Refusal. */
-  add: (workspace: Workspace, listId: string, lines: string[], glance?: Glance) => string[];
+  /** Adds all of the lines, or throws a Refusal. */
+  add: (workspace: Workspace, listId: string, lines: OutlineLine[], glance?: Glance) => Added;
   reveal: Reveal<string>['reveal'];
 }
 
@@ -35,9 +36,11 @@ export function ListQuickAdd({ kind, label, add, reveal }: Props): ReactNode {
     else choose(shownId);
   }, [kind, shownId, choose]);
 
-  function onAdd(lines: string[], glance: Glance | undefined): void {
+  function onAdd(lines: OutlineLine[], glance: Glance | undefined): Added {
     if (!list) throw new Refusal(409, 'Make a list first');
-    reveal(add(workspace, list.id, lines, glance).at(-1), () => showToast(`Added to “${list.name}”`));
+    const added = add(workspace, list.id, lines, glance);
+    reveal(added.ids.at(-1), () => showToast(`Added to “${list.name}”`, added.undo));
+    return added;
   }
 
   return (

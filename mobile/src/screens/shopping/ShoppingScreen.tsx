@@ -17,7 +17,7 @@ import { attemptWithUndo } from '../../stores/toasts';
 import { layout, VIRTUALISED } from '../../theme/layout';
 import { counted } from '../../utils/wording';
 import { ItemRow } from './components/ItemRow';
-import { addItems, clearBought } from './item-edits';
+import { addItemLines, clearBought } from './item-edits';
 
 const HEADINGS = { toBuy: 'To buy', inCart: 'In cart' };
 const keyOf = (row: string): string => row;
@@ -69,7 +69,7 @@ export function ShoppingScreen(): ReactNode {
   );
 
   return (
-    <TabScreen footer={<ListQuickAdd kind="shopping" label="Add an item" add={addItems} reveal={reveal} />}>
+    <TabScreen footer={<ListQuickAdd kind="shopping" label="Add an item" add={addItemLines} reveal={reveal} />}>
       <FlatList
         {...VIRTUALISED}
         {...HOLD_ON_SCROLL}

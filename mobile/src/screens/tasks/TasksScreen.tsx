@@ -14,7 +14,7 @@ import { InviteCard } from '../household/components/InviteCard';
 import { DragList } from './components/DragList';
 import { TaskListRow } from './components/TaskListRow';
 import { move } from './task-actions';
-import { addToList } from './task-edits';
+import { addLinesToList } from './task-adds';
 import { buildTaskRows, landingOf, parentOfRow } from './task-rows';
 
 export function TasksScreen(): ReactNode {
@@ -43,7 +43,7 @@ export function TasksScreen(): ReactNode {
   }
 
   return (
-    <TabScreen footer={<ListQuickAdd kind="task" label="Add a task" add={addToList} reveal={reveal} />}>
+    <TabScreen footer={<ListQuickAdd kind="task" label="Add a task" add={addLinesToList} reveal={reveal} />}>
       <DragList
         {...steady}
         parentOf={parentOf}

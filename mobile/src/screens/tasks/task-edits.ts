@@ -1,55 +1,18 @@
-import {
-  isEntity,
-  LIMITS,
-  openTasksGroup,
-  orderAtEnd,
-  parseOrRefuse,
-  positionsForMove,
-  Refusal,
-  taskFields,
-  toggleOf,
-  TOO_MANY_SUBTASKS,
-} from '@couples/domain';
-import { createRecord, ordersAfter, patchRecords, together } from '../../sync/edits';
+import { isEntity, orderAtEnd, plainLines, positionsForMove, toggleOf } from '@couples/domain';
+import { patchRecords, together } from '../../sync/edits';
 import type { Glance } from '../../sync/glance';
 import type { Shown } from '../../sync/view';
 import type { Applied, Workspace } from '../../sync/workspace';
+import { addLines } from './task-adds';
+import { isAt, tasksAt, type Place } from './task-places';
+
+export { isAt, placeOf, tasksAt, under, type Place } from './task-places';
 
 type Task = Shown<'task'>;
 
-/** Where a task lives: straight in a list, or under a parent. */
-export interface Place {
-  listId: string;
-  parentTaskId: string | null;
-}
-
-export function placeOf({ listId, parentTaskId }: Task): Place {
-  return { listId, parentTaskId };
-}
-
-export function under(parent: Task): Place {
-  return { listId: parent.listId, parentTaskId: parent.id };
-}
-
-export function isAt(task: Task | undefined, place: Place): boolean {
-  return task?.listId === place.listId && task.parentTaskId === place.parentTaskId;
-}
-
-/** The tasks that stand in order there. Done subtasks stay among the others, but done tasks are listed apart. */
-export function tasksAt({ view }: Workspace, place: Place): readonly Task[] {
-  return view.within('task', place.parentTaskId ?? openTasksGroup(place.listId));
-}
-
 /** Adds all of the titles, in order, or refuses before adding any. */
 export function addTasks(workspace: Workspace, place: Place, titles: readonly string[], glance?: Glance): string[] {
-  for (const title of titles) parseOrRefuse(taskFields.shape.title, title);
-  if (place.parentTaskId && tasksAt(workspace, place).length + titles.length > LIMITS.subtasksPerTask) {
-    throw new Refusal(409, TOO_MANY_SUBTASKS);
-  }
-  const orders = ordersAfter(workspace, tasksAt(workspace, place), titles.length);
-  return workspace.inOneGo(() =>
-    titles.map((title, at) => createRecord(workspace, 'task', { ...place, order: orders[at], title }, glance)),
-  );
+  return addLines(workspace, place, plainLines(titles), glance).ids;
 }
 
 export function addToList(workspace: Workspace, listId: string, titles: readonly string[], glance?: Glance): string[] {

@@ -1,9 +1,12 @@
+import type { OutlineLine } from '@couples/domain';
 import type { ReactNode } from 'react';
 import { QuickAdd } from '../../../components/forms/QuickAdd';
 import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
+import type { Added } from '../../../stores/as-one-edit';
 import { draftKey } from '../../../stores/drafts';
 import type { Glance } from '../../../sync/glance';
-import { addTasks, under } from '../task-edits';
+import { addLines } from '../task-adds';
+import { under } from '../task-places';
 
 interface Props {
   parentId: string;
@@ -16,9 +19,10 @@ export function AddSubtask({ parentId, isBare, onAdded }: Props): ReactNode {
   const parent = useRecord('task', parentId);
   if (!parent) return null;
 
-  const add = (titles: string[], glance: Glance | undefined): void => {
-    const ids = addTasks(workspace, under(parent), titles, glance);
-    onAdded?.(ids.at(-1));
+  const add = (lines: OutlineLine[], glance: Glance | undefined): Added => {
+    const added = addLines(workspace, under(parent), lines, glance);
+    onAdded?.(added.ids.at(-1));
+    return added;
   };
 
   return (
