@@ -14,7 +14,7 @@ describe('sizes', () => {
     const { a, toDo } = await server.couple();
     await a
       .patch('lists', toDo, { name: 'x'.repeat(70_000) })
-      .expect(413, { message: 'A request can be at most 64 KB' });
+      .expect(413, { message: 'A request can be at most 64 KB, and a batch 1024 KB' });
     const tick = (count: number) =>
       a.write('patch', 'tasks', { ids: Array.from({ length: count }, () => randomUUID()), fields: { status: 'done' } });
     await tick(500).expect(200);

@@ -1,8 +1,6 @@
-import { DAY_MS } from '@couples/domain';
 import { expect, it } from 'vitest';
-import { Housekeeping } from '../src/sync/housekeeping.ts';
 import type { Client } from './support/client.ts';
-import { skipAhead, useServer } from './support/use-server.ts';
+import { passDays, useServer } from './support/use-server.ts';
 
 const server = useServer();
 
@@ -30,8 +28,7 @@ it('lists what either partner deleted or cleared, newest first, with who and whe
 
   await b.patch('tasks', task, { deleted: false }).expect(200);
   expect([await names(a), (await a.all('task')).length]).toEqual([['Tea'], 2]);
-  skipAhead(31 * DAY_MS);
-  await server.app.get(Housekeeping).tidy();
+  await passDays(server, 31);
   expect(await names(a)).toEqual([]);
 });
 

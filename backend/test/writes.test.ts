@@ -2,8 +2,7 @@ import { DAY_MS } from '@couples/domain';
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { Housekeeping } from '../src/sync/housekeeping.ts';
-import { skipAhead, useServer } from './support/use-server.ts';
+import { passDays, useServer } from './support/use-server.ts';
 
 const server = useServer();
 
@@ -115,11 +114,9 @@ describe('deleted stays deleted', () => {
     await a.create('tasks', { parentTaskId: task, title: 'Regrettable step' });
     const { cursor } = await b.page();
     await a.delete('tasks', task);
-    skipAhead(29 * DAY_MS);
-    await server.app.get(Housekeeping).tidy();
+    await passDays(server, 29);
     expect(await server.dump()).toContain('Regrettable');
-    skipAhead(2 * DAY_MS);
-    await server.app.get(Housekeeping).tidy();
+    await passDays(server, 2);
     expect(await server.dump()).not.toContain('Regrettable');
     expect((await b.changes(cursor)).map(({ fields }) => fields)).toEqual([{ deleted: true }, { deleted: true }]);
     await a.patch('tasks', task, { deleted: false }).expect(409);

@@ -1,5 +1,6 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { eventRules } from './calendar/event-rules.ts';
+import { instantSchema } from './field-schemas.ts';
 import { listRules } from './lists/list-rules.ts';
 import type { EntityName, Fields, Stored, WritableEntity } from './records.ts';
 import { shoppingItemRules } from './shopping/item-rules.ts';
@@ -21,7 +22,10 @@ export const ENTITY_RULES: { [E in WritableEntity]: EntityRules<E> } = {
 
 export const WRITABLE_ENTITIES = Object.keys(ENTITY_RULES) as WritableEntity[];
 
-type Content = Pick<Stored, 'entity' | 'fields'>;
+interface Content {
+  entity: EntityName;
+  fields: object;
+}
 
 const NO_KEPT_TEXTS = { keptTexts: [] };
 
@@ -42,9 +46,10 @@ export function findRules(entity: string): EntityRules<WritableEntity> | undefin
   return isWritableEntity(entity) ? rulesOf(entity) : undefined;
 }
 
-export function fieldsSchemas(entity: WritableEntity): { create: z.ZodType<Patch>; patch: z.ZodType<Patch> } {
-  const { createFields, patchFields } = ENTITY_RULES[entity];
-  return { create: createFields, patch: patchFields };
+export function fieldsSchemas(entity: WritableEntity): Record<'create' | 'patch' | 'putBack', z.ZodType<Patch>> {
+  const { createFields, patchFields, copiedFields } = ENTITY_RULES[entity];
+  const putBack = z.object({ ...createFields.shape, ...copiedFields, createdAt: instantSchema }).partial();
+  return { create: createFields, patch: patchFields, putBack };
 }
 
 export function withDefaults(entity: EntityName, fields: object): Fields<EntityName> {
@@ -63,11 +68,11 @@ export function convertAmount<T extends object>(entity: EntityName, fields: T, c
 }
 
 export function nameOf({ entity, fields }: Content): string {
-  return findRules(entity)?.nameOf(fields as Fields<WritableEntity>) ?? '';
+  return findRules(entity)?.nameOf(fields) ?? '';
 }
 
 export function holderOf({ entity, fields }: Content): string | undefined {
-  return findRules(entity)?.holderOf?.(fields as Fields<WritableEntity>);
+  return findRules(entity)?.holderOf?.(fields);
 }
 
 /** Where a record is filed: in what holds it, or else in the household's pile named after its entity. */
@@ -104,4 +109,20 @@ export function ownAudienceOf(record: Stored): string | null {
 
 export function isPrivate(source: RecordSource, id: string): boolean {
   return withHolders(source, id).some((record) => ownAudienceOf(record) !== null);
+}
+
+export function isCurrentItself({ entity, fields }: Content): boolean {
+  if (!isWritableEntity(entity)) return entity === 'household' || entity === 'member';
+  return rulesOf(entity).isCurrent?.(fields as Fields<WritableEntity>) ?? false;
+}
+
+/** Whether all that is inside a record is current along with it, as the done steps of an open task are. */
+export function isCurrentWithContents(record: Content): boolean {
+  return holderOf(record) !== undefined && isCurrentItself(record);
+}
+
+/** Whether a phone needs a record for its first screens. */
+export function isCurrent(source: RecordSource, record: Stored): boolean {
+  const holder = source.get(holderOf(record) ?? '');
+  return isCurrentItself(record) || (holder !== undefined && isCurrentWithContents(holder));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS, TEXT_LIMITS } from './limits.ts';
+import { MAX_ORDER } from './lists/ordering.ts';
 import { Refusal } from './refusal.ts';
 
 const LAST_INSTANT = Date.UTC(9999, 11, 31);
@@ -64,7 +65,7 @@ export const timeSchema = z
   .refine((time) => CLOCK_TIME.test(time), 'The time must be between 00:00 and 23:59, written like 09:30')
   .meta({ pattern: CLOCK_TIME.source });
 export const reminderSchema = z.enum(['none', 'atTime', 'hour', 'day']);
-export const orderSchema = z.number().min(-1e15).max(1e15);
+export const orderSchema = z.number().min(-MAX_ORDER).max(MAX_ORDER);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 

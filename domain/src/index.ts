@@ -38,6 +38,7 @@ export * from './entities.ts';
 export * from './write/commands.ts';
 export { KEPT_TEXT_COMMAND, joinedText } from './write/kept-text.ts';
 export * from './recently-deleted.ts';
-export { isEmptyValue } from './write/unseen-work.ts';
+export { isEmptyValue, refusalAfterRefused } from './write/unseen-work.ts';
 export { ID_IN_USE } from './write/merge.ts';
 export { AUDIENCE, DELETED, seenUpTo } from './write/history.ts';
+export * from './write/write-schema.ts';

@@ -20,6 +20,8 @@ export const LIMITS = {
   repeatEvery: 999,
   linesPerPaste: 500,
   idsPerWrite: 500,
+  writesPerBatch: 500,
+  batchKilobytes: 1024,
   keptTextsPerRecord: 20,
   deletedPerPage: 100,
   changesPerPage: 1000,
@@ -27,6 +29,7 @@ export const LIMITS = {
   wishPoints: 100,
   inviteDays: 7,
   undoDays: 30,
+  removalDays: 90,
   nearbyVenues: 20,
   nearbyMetres: 1000,
 } as const;

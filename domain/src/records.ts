@@ -118,6 +118,8 @@ export interface HistoryEntry {
   at?: number;
   /** For an Undo: the place of the write that it took back. */
   undid?: number;
+  /** For a change that was put back: whoever had followed the feed from its stamp up to here saw it the first time. */
+  lostUntil?: number;
   /** What it changed: the values and stamps from before. */
   replaced: Record<string, { value: unknown; stamp?: number }>;
   /** What it asked for in vain, since that was so already or a later write had won; with the stamps from before. */

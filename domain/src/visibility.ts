@@ -36,7 +36,7 @@ export function publish(after: Stored, before: Published | undefined, updatedAt:
 
 /** For a change that no phone needs to hear of. */
 export function keepPlace(after: Stored, before: Published): Published {
-  return { ...before, ...after, history: placedAt(after.history, before.updatedAt) };
+  return { ...before, ...after, privateTo: before.privateTo, history: placedAt(after.history, before.updatedAt) };
 }
 
 /** What a member is sent of a record: all of it, its removal, or nothing. */
@@ -49,7 +49,11 @@ export function changeFor(record: Published, viewer: Viewer): Change | undefined
     return { type: 'change', entity, id, fields: { ...record.fields, ...identity }, updatedAt };
   }
   // Someone who joined later never saw the record, so even its id is kept from them.
-  return updatedAt > viewer.joinedAt ? { type: 'change', entity, id, fields: { deleted: true }, updatedAt } : undefined;
+  if (updatedAt <= viewer.joinedAt) return undefined;
+  const removal: Change = { type: 'change', entity, id, fields: { deleted: true }, updatedAt };
+  return record.state === 'cascaded' || isPrivateToOther(record, viewer.userId)
+    ? removal
+    : { ...removal, wasDeleted: true };
 }
 
 export function changesFor(records: readonly Published[], viewer: Viewer): Change[] {

@@ -7,6 +7,7 @@ export const API_HEADER = { name: 'household-api', value: '1' } as const;
 export const API_LEVEL = 2;
 /** On every answer: the level of the oldest app that this server suits, and its own. */
 export const LEVELS_HEADER = { name: 'household-api-levels', value: `1-${API_LEVEL}` } as const;
+export const NOT_A_MEMBER = 'You are not a member of this household';
 export const OAUTH_CLIENT_ID = 'app';
 export const NATIVE_REDIRECT_URI = 'coupleshousehold://auth';
 export const SOCKET_PROTOCOL = 'household.v1';
@@ -36,6 +37,8 @@ export interface Change {
   id: string;
   fields: Fields<EntityName> | { deleted: true };
   updatedAt: number;
+  /** On a removal: someone deleted this very record. Otherwise it went with what held it, or out of sight. */
+  wasDeleted?: true;
   /** On the socket: records that changed before this one may still follow, since they have changed again. */
   more?: true;
 }
@@ -48,6 +51,28 @@ export interface ChangesPage {
   generation: string;
   /** Where in the feed this member joined. It changes if they leave and come back, which also needs a fresh start. */
   joinedAt: number;
+  installation: string;
+  /** The newest place in this member's feed, as of just before this page. */
+  head: number;
+  /** Removals up to here are no longer sent, so a phone that is further behind has to start afresh. */
+  prunedUpTo: number;
+  /** Set when the phone has seen a change that this server has lost. */
+  lost?: LostStretch;
+  /** On the first page of a download: how many records it will bring. */
+  total?: number;
+}
+
+/** Places in the feed that the server had given out before it went back to an earlier state. */
+export interface LostStretch {
+  after: number;
+  until: number;
+}
+
+/** Why a token or a membership no longer works. */
+export interface Standing {
+  installation: string;
+  /** False when the server has no memory of it: it has gone back to before then, or is another installation. */
+  wasEnded: boolean;
 }
 
 /** One record that a write on many had to leave alone. */
@@ -61,6 +86,14 @@ export interface RefusedPart {
 export interface WriteAnswer {
   changes: Change[];
   refused?: RefusedPart[];
+}
+
+export type BatchResult = { refused?: RefusedPart[] } | Omit<RefusedPart, 'id'>;
+
+export interface BatchAnswer {
+  /** One for each write, in order. */
+  results: BatchResult[];
+  changes: Change[];
 }
 
 export interface DeletedRecord {

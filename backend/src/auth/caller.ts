@@ -1,4 +1,4 @@
-import { parseOrRefuse, Refusal, writeKeySchema, type Viewer } from '@couples/domain';
+import { NOT_A_MEMBER, parseOrRefuse, Refusal, writeKeySchema, type Viewer } from '@couples/domain';
 import { createParamDecorator, SetMetadata, type CustomDecorator, type ExecutionContext } from '@nestjs/common';
 import type { Request } from 'express';
 
@@ -20,7 +20,7 @@ export function Public(): CustomDecorator {
 }
 
 export function notMember(): Refusal {
-  return new Refusal(403, 'You are not a member of this household');
+  return new Refusal(403, NOT_A_MEMBER);
 }
 
 export function signedOut(): Refusal {

@@ -4,6 +4,7 @@ import type { IncomingMessage } from 'node:http';
 import { Database } from '../database/database.ts';
 import { Signals } from '../sync/socket/signals.ts';
 import type { Caller } from './caller.ts';
+import { endSessions } from './endings.ts';
 import { SessionEntity } from './session.entity.ts';
 
 /** Tokens and codes are random, so a fast hash is enough to keep a copy of the database from signing anyone in. */
@@ -44,7 +45,7 @@ export class SessionsService {
   }
 
   async end({ sessionId, userId }: Caller): Promise<void> {
-    await this.database.run(({ manager }) => manager.delete(SessionEntity, { id: sessionId }));
+    await this.database.transaction((transaction) => endSessions(transaction, 'id', sessionId));
     this.signals.emit({ type: 'accessChanged', userId });
   }
 }

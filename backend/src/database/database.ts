@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { setImmediate } from 'node:timers/promises';
 import { Subject } from 'rxjs';
 import type { DataSource } from 'typeorm';
 import { postgresSql, sqliteSql, type Sql } from './sql.ts';
@@ -7,6 +8,11 @@ import { storageFaultOf, type StorageFault } from './storage-fault.ts';
 export interface Transaction extends Sql {
   /** Runs once the transaction is durable, and never if it rolls back. */
   afterCommit(callback: () => void): void;
+  /**
+   * Lets other requests have their turn, and waits for `until`. SQLite has one writer, so there this commits what has
+   * been done so far.
+   */
+  pause(until?: Promise<void>): Promise<void>;
 }
 
 export interface Installation {
@@ -58,11 +64,19 @@ export class Database {
   transaction<T>(work: (transaction: Transaction) => Promise<T>): Promise<T> {
     return this.run(async (sql) => {
       const callbacks: (() => void)[] = [];
-      let result: T;
       // IMMEDIATE waits for an operator's command that is writing, where a later upgrade of the lock would fail.
-      await sql.send(this.isSqlite ? 'BEGIN IMMEDIATE' : 'BEGIN');
+      const begin = (): Promise<void> => sql.send(this.isSqlite ? 'BEGIN IMMEDIATE' : 'BEGIN');
+      const pause = async (until?: Promise<void>): Promise<void> => {
+        if (!this.isSqlite) return setImmediate().then(() => until);
+        await sql.send('COMMIT');
+        for (const callback of callbacks.splice(0)) callback();
+        await this.stepAside(until);
+        await begin();
+      };
+      let result: T;
+      await begin();
       try {
-        result = await work({ ...sql, afterCommit: (callback) => callbacks.push(callback) });
+        result = await work({ ...sql, pause, afterCommit: (callback) => callbacks.push(callback) });
         await sql.send('COMMIT');
         await sql.settle();
       } catch (error) {
@@ -118,6 +132,13 @@ export class Database {
 
   close(): Promise<void> {
     return this.turns.runExclusive(() => this.source.destroy());
+  }
+
+  private async stepAside(until: Promise<void> | undefined): Promise<void> {
+    this.turns.release();
+    await setImmediate();
+    await until;
+    await this.turns.acquire();
   }
 
   private runOnSqlite<T>(work: (sql: Sql) => Promise<T>): Promise<T> {

@@ -13,7 +13,9 @@ import {
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { notMember, signedOut, viewerOf } from '../auth/caller.ts';
+import { membershipId, noteEnded } from '../auth/endings.ts';
 import { Database, type Transaction } from '../database/database.ts';
+import { forgetGaps } from '../sync/feed/feed-gaps.ts';
 import { readRecords } from '../sync/record-table.ts';
 import { Signals } from '../sync/socket/signals.ts';
 import type { LockedHousehold } from '../sync/write/locked-household.ts';
@@ -105,13 +107,16 @@ export class MembershipService {
   /** The last one out takes the household and all its data with them. */
   async unseat(transaction: Transaction, household: LockedHousehold, userId: string): Promise<void> {
     const { manager } = transaction;
-    await manager.update(UserEntity, { id: userId }, { householdId: null });
+    const { joinedAt } = await manager.findOneByOrFail(UserEntity, { id: userId });
+    await noteEnded(transaction, membershipId(userId, household.id, joinedAt));
+    await manager.update(UserEntity, { id: userId }, { householdId: null, prunedUpTo: 0 });
     transaction.afterCommit(() => this.signals.emit({ type: 'accessChanged', userId }));
     if (await manager.existsBy(UserEntity, { householdId: household.id })) {
       await household.revise({ userId, rules: (draft) => releaseMember(draft, requireHousehold(draft, household.id)) });
       await this.replaceInvite(transaction, household, userId);
     } else {
       await manager.delete(HouseholdEntity, { id: household.id });
+      await forgetGaps(transaction, household.id);
     }
   }
 

@@ -1,4 +1,4 @@
-import { API_HEADER, LEVELS_HEADER, NATIVE_REDIRECT_URI } from '@couples/domain';
+import { API_HEADER, LEVELS_HEADER, LIMITS, NATIVE_REDIRECT_URI } from '@couples/domain';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
@@ -77,6 +77,7 @@ export function configureHttp(app: NestExpressApplication): void {
       },
     }),
   );
+  app.use('/households/:h/writes', express.json({ limit: `${LIMITS.batchKilobytes}kb` }));
   app.use(express.json({ limit: `${MAX_BODY_KB}kb` }));
   app.use('/auth/authorize', express.urlencoded({ limit: `${MAX_BODY_KB}kb` }));
   app.useGlobalPipes(new SchemaPipe());

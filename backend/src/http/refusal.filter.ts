@@ -1,4 +1,4 @@
-import { Refusal } from '@couples/domain';
+import { LIMITS, Refusal } from '@couples/domain';
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Response } from 'express';
 import { storageFaultOf } from '../database/storage-fault.ts';
@@ -15,7 +15,8 @@ export function describeFailure(error: unknown): { status: number; message: stri
   const { status = 500 } =
     error instanceof HttpException ? { status: error.getStatus() } : (Object(error) as { status?: number });
   if (status === 404) return { status, message: 'There is nothing at this address' };
-  if (status === 413) return { status, message: `A request can be at most ${MAX_BODY_KB} KB` };
+  if (status === 413)
+    return { status, message: `A request can be at most ${MAX_BODY_KB} KB, and a batch ${LIMITS.batchKilobytes} KB` };
   if (status < 500) return { status: 400, message: 'The request could not be read. Send well-formed JSON in UTF-8.' };
   return { status: 500, message: 'The server had a problem. Try again.' };
 }

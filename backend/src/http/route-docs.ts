@@ -16,6 +16,11 @@ const page = answer.extend({
   now: z.number(),
   generation: z.string(),
   joinedAt: z.number(),
+  installation: z.string(),
+  head: z.number(),
+  prunedUpTo: z.number(),
+  lost: z.object({ after: z.number(), until: z.number() }).optional(),
+  total: z.number().optional(),
 });
 const refusal = z.object({ message: z.string() });
 

@@ -18,7 +18,8 @@ export class Notifier {
     path.commits.subscribe((commit) => void this.notify(commit).catch(log.failure));
   }
 
-  private async notify({ householdId, actorId, edits }: Commit): Promise<void> {
+  private async notify({ householdId, actorId, edits, isSilent }: Commit): Promise<void> {
+    if (isSilent) return;
     const news = edits.flatMap((edit) => {
       const notice = noticeFor(edit, actorId);
       return notice ? [{ notice, record: edit.after }] : [];

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { AuthorizationCodeEntity } from '../auth/authorization-code.entity.ts';
 import { emailSchema, hashPassword } from '../auth/credentials.ts';
-import { SessionEntity } from '../auth/session.entity.ts';
+import { endSessions } from '../auth/endings.ts';
 import type { Database } from '../database/database.ts';
 import { OperatorError } from '../operator-error.ts';
 import { UserEntity } from '../users/user.entity.ts';
@@ -11,11 +11,12 @@ export async function resetPassword(database: Database, typedEmail: string): Pro
   const email = emailSchema.safeParse(typedEmail).data ?? '';
   const password = randomBytes(12).toString('base64url');
   const passwordHash = await hashPassword(password);
-  await database.transaction(async ({ manager }) => {
+  await database.transaction(async (transaction) => {
+    const { manager } = transaction;
     const user = await manager.findOneBy(UserEntity, { email });
     if (!user) throw new OperatorError(`No account has the email ${typedEmail}.`);
     await manager.update(UserEntity, { id: user.id }, { passwordHash });
-    await manager.delete(SessionEntity, { userId: user.id });
+    await endSessions(transaction, 'userId', user.id);
     await manager.delete(AuthorizationCodeEntity, { userId: user.id });
   });
   return password;

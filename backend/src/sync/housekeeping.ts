@@ -1,10 +1,11 @@
-import { DAY_MS, LIMITS } from '@couples/domain';
+import { DAY_MS } from '@couples/domain';
 import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import { LessThan } from 'typeorm';
 import { AuthorizationCodeEntity } from '../auth/authorization-code.entity.ts';
 import { Database } from '../database/database.ts';
 import { Log } from '../log.ts';
-import { purgeDeletedBefore } from './record-table.ts';
+import { advanceAge, pruneOldReceipts, pruneOldRemovals, purgeOldDeletions } from './expiry.ts';
+import { WritePath } from './write/write-path.ts';
 
 const HOUR_MS = DAY_MS / 24;
 
@@ -15,6 +16,7 @@ export class Housekeeping implements OnApplicationBootstrap, OnModuleDestroy {
 
   constructor(
     private readonly database: Database,
+    private readonly path: WritePath,
     private readonly log: Log,
   ) {}
 
@@ -30,8 +32,12 @@ export class Housekeeping implements OnApplicationBootstrap, OnModuleDestroy {
 
   async tidy(): Promise<void> {
     const now = Date.now();
-    await this.database.run(async (sql) => {
-      await purgeDeletedBefore(sql, now - LIMITS.undoDays * DAY_MS);
+    await this.path.finishInterrupted();
+    await this.database.transaction(async (sql) => {
+      const age = await advanceAge(sql, now);
+      await purgeOldDeletions(sql, age);
+      await pruneOldRemovals(sql, age);
+      await pruneOldReceipts(sql, age);
       await sql.manager.delete(AuthorizationCodeEntity, { expiresAt: LessThan(now) });
     });
     await this.database.scrub();

@@ -8,6 +8,7 @@ import { Housekeeping } from './housekeeping.ts';
 import { LiveFeed } from './socket/live-feed.ts';
 import { Signals } from './socket/signals.ts';
 import { SocketServer } from './socket/socket-server.ts';
+import { BatchController } from './write/batch.controller.ts';
 import { collectionController } from './write/collection.controller.ts';
 import { commandControllers } from './write/command.controller.ts';
 import { WritePath } from './write/write-path.ts';
@@ -17,6 +18,7 @@ import { WritePath } from './write/write-path.ts';
   controllers: [
     ChangesController,
     DeletedController,
+    BatchController,
     ...WRITABLE_ENTITIES.map(collectionController),
     ...WRITABLE_ENTITIES.flatMap(commandControllers),
   ],

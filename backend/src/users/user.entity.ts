@@ -9,5 +9,7 @@ export class UserEntity {
   @Column('text', { nullable: true }) householdId!: string | null;
   /** The household's cursor when they joined it. */
   @Column('bigint') joinedAt!: number;
+  /** The last removal that has been pruned from their feed. */
+  @Column('bigint', { default: 0 }) prunedUpTo!: number;
   @Column('bigint') createdAt!: number;
 }

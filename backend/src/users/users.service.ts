@@ -1,10 +1,12 @@
 import { FORMER_MEMBER, renameMember, type User } from '@couples/domain';
 import { Injectable } from '@nestjs/common';
 import { signedOut } from '../auth/caller.ts';
+import { endSessions } from '../auth/endings.ts';
 import { SessionEntity } from '../auth/session.entity.ts';
 import { Database } from '../database/database.ts';
 import { MembershipService } from '../household/membership.service.ts';
-import { householdsKnowing, purgePrivateTo } from '../sync/record-table.ts';
+import { purgePrivateTo } from '../sync/expiry.ts';
+import { householdsKnowing } from '../sync/record-table.ts';
 import { Signals } from '../sync/socket/signals.ts';
 import { WritePath } from '../sync/write/write-path.ts';
 import { UserEntity } from './user.entity.ts';
@@ -49,6 +51,7 @@ export class UsersService {
         if (household?.id === user.householdId) await this.membership.unseat(transaction, household, userId);
       }
       await purgePrivateTo(transaction, userId);
+      await endSessions(transaction, 'userId', userId);
       await transaction.manager.delete(UserEntity, { id: userId });
     });
     this.signals.emit({ type: 'accessChanged', userId });

@@ -37,6 +37,27 @@ export class Client {
     return id;
   }
 
+  async batch(writes: object[]) {
+    return (await this.call('post', `/households/${this.householdId}/writes`, { writes }).expect(200)).body;
+  }
+
+  /** Makes any number of writes in batches, and throws if one is refused. */
+  async writeMany(writes: object[]) {
+    for (let start = 0; start < writes.length; start += 500) {
+      const keyed = writes
+        .slice(start, start + 500)
+        .map((write) => ({ key: randomUUID(), write: { editedAt: Date.now(), ...write } }));
+      const refusal = (await this.batch(keyed)).results.find((result: object) => 'status' in result);
+      if (refusal) throw new Error(refusal.message);
+    }
+  }
+
+  async createMany(entity: string, records: object[]) {
+    const writes = records.map((fields) => ({ op: 'create', entity, id: randomUUID(), fields }));
+    await this.writeMany(writes);
+    return writes.map(({ id }) => id);
+  }
+
   patch(collection: string, id: string, fields: object, extra: object = {}) {
     return this.write('patch', `${collection}/${id}`, { fields, ...extra });
   }
@@ -79,7 +100,7 @@ export class Client {
   }
 
   async see(id: string) {
-    return (await this.changes()).find((change) => change.id === id)?.fields;
+    return (await this.changes(1)).find((change) => change.id === id)?.fields;
   }
 
   async starterLists() {

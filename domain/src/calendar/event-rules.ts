@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, patchOf, reminderSchema, requiredText, timeSchema } from '../field-schemas.ts';
+import { dateSchema, idSchema, patchOf, reminderSchema, requiredText, timeSchema } from '../field-schemas.ts';
 import { TEXT_LIMITS } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
@@ -18,6 +18,7 @@ export const eventRules: EntityRules<'event'> = {
   collection: 'events',
   createFields: eventFields.partial().required({ title: true, date: true }),
   patchFields: patchOf(eventFields),
+  copiedFields: { createdBy: idSchema },
   defaults: { startTime: null, endTime: null, repeatYearly: false, reminder: 'none' },
   origin: ({ userId, stamp }) => ({ createdBy: userId, createdAt: stamp }),
   nameOf: (event) => event.title,

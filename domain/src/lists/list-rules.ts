@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { orderSchema, patchOf, requiredText } from '../field-schemas.ts';
+import { idSchema, orderSchema, patchOf, requiredText } from '../field-schemas.ts';
+import { isActiveMember } from '../household/members.ts';
 import { LIMITS, TEXT_LIMITS } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
@@ -16,6 +17,7 @@ export const listRules: EntityRules<'list'> = {
   collection: 'lists',
   createFields: listFields.partial({ shared: true, order: true }).extend({ kind: z.enum(['task', 'shopping']) }),
   patchFields: patchOf(listFields),
+  copiedFields: { ownerId: idSchema },
   defaults: { shared: true },
   origin: ({ userId, stamp }) => ({ ownerId: userId, order: stamp, createdAt: stamp }),
   nameOf: (list) => list.name,
@@ -25,6 +27,8 @@ export const listRules: EntityRules<'list'> = {
   placeFields: ['shared'],
   holdsRecords: () => true,
   audienceOf,
+  isCurrent: () => true,
+  unfitInCopy: (draft, { shared, ownerId }) => (shared && ownerId && isActiveMember(draft, ownerId) ? [] : ['ownerId']),
 
   review(draft, list, _winners, sent) {
     if (list.fields.ownerId === draft.context.userId) return [];

@@ -9,6 +9,8 @@ export interface Position {
   order: number;
 }
 
+export const MAX_ORDER = 1e15;
+
 const GAP = 1024;
 /** Renumbering leaves at least this much room, so that the next drags fit again. */
 const MIN_GAP = 1 / 4;
@@ -19,8 +21,9 @@ export function compareOrder(a: Ordered, b: Ordered): number {
   return (a.order ?? 0) - (b.order ?? 0) || (a.createdAt ?? 0) - (b.createdAt ?? 0) || byId;
 }
 
+/** At the limit, rows tie, and so sort by when they were made. */
 export function orderAtEnd(sorted: readonly Position[]): number {
-  return (sorted.at(-1)?.order ?? 0) + GAP;
+  return Math.min((sorted.at(-1)?.order ?? 0) + GAP, MAX_ORDER);
 }
 
 /**
@@ -29,7 +32,7 @@ export function orderAtEnd(sorted: readonly Position[]): number {
  */
 export function ordersAtEnd(sorted: readonly Position[], count: number, chance: number): number[] {
   const start = orderAtEnd(sorted) + (count > 1 ? Math.ceil((chance * GAP) / PASTE_GAP) * PASTE_GAP : 0);
-  return Array.from({ length: count }, (_, index) => start + index * PASTE_GAP);
+  return Array.from({ length: count }, (_, index) => Math.min(start + index * PASTE_GAP, MAX_ORDER));
 }
 
 /**
@@ -49,6 +52,7 @@ export function positionsForMove(sorted: readonly Position[], id: string, afterI
     const high = others[end]?.order ?? low + room;
     const gap = (high - low) / (ids.length + 1);
     const fits = reach === 0 ? low < low + gap && low + gap < high : gap >= MIN_GAP;
-    if (fits) return ids.map((each, at) => ({ id: each, order: low + gap * (at + 1) }));
+    const isInRange = low + gap >= -MAX_ORDER && high - gap <= MAX_ORDER;
+    if (fits && isInRange) return ids.map((each, at) => ({ id: each, order: low + gap * (at + 1) }));
   }
 }

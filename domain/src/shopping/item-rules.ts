@@ -3,6 +3,7 @@ import {
   amountSchema,
   dateSchema,
   idSchema,
+  instantSchema,
   noteSchema,
   optionalText,
   orderSchema,
@@ -32,6 +33,7 @@ export const shoppingItemRules: EntityRules<'shoppingItem'> = {
   collection: 'shopping-items',
   createFields: shoppingItemFields.partial().required({ listId: true, name: true }),
   patchFields: patchOf(shoppingItemFields),
+  copiedFields: { createdBy: idSchema, boughtBy: idSchema.nullable(), boughtAt: instantSchema.nullable() },
   commands: {
     'clear-bought': {
       summary: 'Deletes those of the items that are still bought',
@@ -65,6 +67,13 @@ export const shoppingItemRules: EntityRules<'shoppingItem'> = {
   isSlight: (name, value) => name === 'order' || (PURCHASE.includes(name) && value !== false),
   placeFields: ['listId'],
   holderOf: (item) => item.listId,
+  isCurrent: () => true,
+
+  afterPutBack(draft, item, before, { boughtBy, boughtAt }) {
+    const isNewlyBought = item.fields.bought && !before?.fields.bought;
+    if (isNewlyBought && boughtBy && boughtAt)
+      draft.derive(item, { boughtBy, boughtAt: Math.min(boughtAt, draft.context.stamp) });
+  },
 
   settle(draft, item, before, written) {
     const { userId, stamp } = draft.context;

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { amountSchema, latitudeSchema, longitudeSchema, noteSchema, patchOf, requiredText } from '../field-schemas.ts';
+import {
+  amountSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  noteSchema,
+  patchOf,
+  requiredText,
+} from '../field-schemas.ts';
 import { TEXT_LIMITS } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
@@ -25,6 +33,7 @@ export const checkInRules: EntityRules<'checkIn'> = {
   collection: 'check-ins',
   createFields: checkInFields.partial().required({ amount: true, currency: true }),
   patchFields: patchOf(checkInFields),
+  copiedFields: { userId: idSchema },
   defaults: { venueId: null, venueName: UNNAMED_PLACE, lat: null, lon: null, note: '' },
   origin: ({ userId, stamp }) => ({ userId, createdAt: stamp }),
   nameOf: (checkIn) => checkIn.venueName,

@@ -8,6 +8,7 @@ import {
   reminderSchema,
   requiredText,
 } from '../field-schemas.ts';
+import { isActiveMember } from '../household/members.ts';
 import { LIMITS, TEXT_LIMITS } from '../limits.ts';
 import { audienceOf, followList, requireContainer, requireList } from '../lists/placement.ts';
 import { changedFields, isEntity, type Stored } from '../records.ts';
@@ -54,6 +55,7 @@ export const taskRules: EntityRules<'task'> = {
     .required({ title: true })
     .refine((task) => task.listId ?? task.parentTaskId, 'A task needs a listId or a parentTaskId'),
   patchFields: patchOf(taskFields),
+  copiedFields: { createdBy: idSchema, doneBy: idSchema.nullable(), doneAt: instantSchema.nullable() },
   defaults: {
     parentTaskId: null,
     note: '',
@@ -113,6 +115,15 @@ export const taskRules: EntityRules<'task'> = {
 
   afterDelete: (draft, task) => rollUpLater(draft, task.fields.parentTaskId),
 
+  unfitInCopy: (draft, { assigneeId }) => (assigneeId && !isActiveMember(draft, assigneeId) ? ['assigneeId'] : []),
+
+  afterPutBack(draft, task, before, { doneBy = task.fields.doneBy, doneAt }) {
+    const isNewlyDone = task.fields.status === 'done' && before?.fields.status !== 'done';
+    if (isNewlyDone && doneBy && doneAt) draft.derive(task, { doneBy, doneAt: Math.min(doneAt, draft.context.stamp) });
+  },
+
+  isCurrent: (task) => task.status === 'open',
+
   // A transaction can reach a phone in pieces, so a parent's status and a subtask's list come from what is there.
   present(source, task) {
     const parent = source.get(task.fields.parentTaskId ?? '');
@@ -141,7 +152,7 @@ function requireParent(draft: Draft, task: Task): Task {
 }
 
 function checkAssignee(draft: Draft, assigneeId: string, list: Stored<'list'>): void {
-  if (!draft.find('member', assigneeId)?.fields.active) {
+  if (!isActiveMember(draft, assigneeId)) {
     throw new Refusal(409, 'The assignee is not a member of this household');
   }
   if ((audienceOf(list) ?? assigneeId) !== assigneeId) {

@@ -42,3 +42,6 @@ export function isOverdue(task: Due & Pick<Fields<'task'>, 'status'>, now: numbe
   if (task.status === 'done' || task.dueAt === null) return false;
   return task.dueAt < (task.allDay ? Date.parse(localDateOf(now)) : now);
 }
+
+/** How far ahead of the server's clock a time can be, and still be taken for real. */
+export const CLOCK_TOLERANCE_MS = 60_000;

@@ -1,16 +1,23 @@
 import { z } from 'zod';
-import { noteSchema, patchOf, requiredText } from '../field-schemas.ts';
+import { idSchema, noteSchema, patchOf, requiredText } from '../field-schemas.ts';
 import { LIMITS, TEXT_LIMITS } from '../limits.ts';
-import { derivedId, type Fields, type Stored, type WishStatus } from '../records.ts';
+import { derivedId, type Edits, type Fields, type Stored, type WishStatus } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 import type { Draft } from '../write/draft.ts';
 import type { Command, EntityRules } from '../write/entity-rules.ts';
-import { unseenChangeOf } from '../write/history.ts';
+import { isLater, unseenChangeOf } from '../write/history.ts';
 
 export const WISH_STEPS = ['claim', 'fulfil', 'confirm', 'reopen'] as const;
 export type WishStep = (typeof WISH_STEPS)[number];
 
 const REOPENED = { status: 'open', claimedBy: null, fulfilledAt: null } as const;
+
+const STEPS_TO: Record<WishStatus, WishStep[]> = {
+  open: [],
+  claimed: ['claim'],
+  fulfilled: ['claim', 'fulfil'],
+  confirmed: ['claim', 'fulfil', 'confirm'],
+};
 
 const OUT_OF_TURN: Record<WishStatus, string> = {
   open: 'Nobody has claimed this wish',
@@ -35,6 +42,11 @@ export const wishRules: EntityRules<'wish'> = {
   collection: 'wishes',
   createFields: wishFields.partial({ note: true }),
   patchFields: patchOf(wishFields),
+  copiedFields: {
+    wisherId: idSchema,
+    claimedBy: idSchema.nullable(),
+    status: z.enum(['open', 'claimed', 'fulfilled', 'confirmed']),
+  },
   commands: Object.fromEntries(WISH_STEPS.map((step) => [step, stepCommand(step)])),
   defaults: { ...REOPENED, note: '', confirmedAt: null },
   origin: ({ userId, stamp }) => ({ wisherId: userId, createdAt: stamp }),
@@ -46,6 +58,14 @@ export const wishRules: EntityRules<'wish'> = {
     points: { label: 'Points', kind: 'number' },
   },
   linkedFields: [Object.keys(REOPENED)],
+
+  // Each phone takes again only its own user's steps, so points come back only when both have.
+  afterPutBack(draft, { id }, _before, copy) {
+    for (const step of ['reopen', ...STEPS_TO[copy.status ?? 'open']] as const) {
+      const wish = draft.find('wish', id);
+      if (wish && wasTaken(draft, wish, step, copy)) takeStep(draft, wish, step);
+    }
+  },
 
   permit(draft, { fields }) {
     const refusal = wishEditRefusal(fields, draft.context.userId);
@@ -85,7 +105,24 @@ export function wishStepRefusal(wish: Fields<'wish'>, step: WishStep, userId: st
 }
 
 function stepCommand(step: WishStep): Command<'wish'> {
-  return { summary: `Takes a wish’s ${step} step`, actsOn: 'one', run: (draft, wish) => takeStep(draft, wish, step) };
+  return {
+    summary: `Takes a wish’s ${step} step`,
+    actsOn: 'one',
+    run(draft, wish) {
+      const refusal = wishStepRefusal(wish.fields, step, draft.context.userId) ?? staleStepRefusal(draft, wish, step);
+      if (refusal) throw refusal;
+      takeStep(draft, wish, step);
+    },
+  };
+}
+
+/** Whether a copy shows that this user took the step that the wish is waiting for, with nothing later in the way. */
+function wasTaken({ context }: Draft, wish: Stored<'wish'>, step: WishStep, copy: Edits<'wish'>): boolean {
+  const { claimedBy, points } = wish.fields;
+  if (!copy.status || wishStepRefusal(wish.fields, step, context.userId) || !isLater(context, wish, 'status'))
+    return false;
+  if (step === 'reopen') return claimedBy !== copy.claimedBy;
+  return points === copy.points && (claimedBy ?? context.userId) === copy.claimedBy;
 }
 
 /** A claim agrees to the wish as it read. The other steps answer the step that came before. */
@@ -98,11 +135,8 @@ function staleStepRefusal(draft: Draft, wish: Stored<'wish'>, step: WishStep): R
   return hasChanged('title') || hasChanged('note') ? refusal('it has been reworded') : undefined;
 }
 
-function takeStep(draft: Draft, wish: Stored<'wish'>, step: WishStep): undefined {
+function takeStep(draft: Draft, wish: Stored<'wish'>, step: WishStep): void {
   const { userId, stamp } = draft.context;
-  const refusal = wishStepRefusal(wish.fields, step, userId) ?? staleStepRefusal(draft, wish, step);
-  if (refusal) throw refusal;
-
   const outcomes: Record<WishStep, Partial<Fields<'wish'>>> = {
     claim: { status: 'claimed', claimedBy: userId },
     fulfil: { status: 'fulfilled', fulfilledAt: stamp },

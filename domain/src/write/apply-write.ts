@@ -7,6 +7,7 @@ import { latest, requireLive, requireVisible, wasDeleted, type Editable } from '
 import { commandsOf } from './commands.ts';
 import type { Draft } from './draft.ts';
 import { create, patch } from './merge.ts';
+import { putBack } from './put-back.ts';
 import { takeBack } from './take-back.ts';
 import { staleDeletionRefusal, staleSharingRefusal } from './unseen-work.ts';
 import { idsNamedBy, type Patch, type Write } from './write.ts';
@@ -34,6 +35,7 @@ function run(draft: Draft, write: Write, undoneIds: readonly string[]): RefusedP
   if (write.op === 'command') return runCommand(draft, write);
   if (write.op === 'create') create(draft, write.entity, write.id, write.fields);
   else if (write.op === 'patch') patch(draft, requireVisible(draft, write.entity, write.id), write.fields);
+  else if (write.op === 'putBack') putBack(draft, write.entity, write.id, write.fields);
   else takeBack(draft, [...write.ids, ...undoneIds], write.of);
   return [];
 }

@@ -11,8 +11,14 @@ export interface WriteContext {
   /** Its Idempotency-Key, by which it can be taken back. */
   key?: string;
   base?: Base;
+  /** The phone that it came from, when there is no base to say so. */
+  phone?: string;
   /** The first place in the feed that it can get. */
   position?: number;
+  /** The server's time. */
+  now?: number;
+  /** For putting back: the last place in the feed that was lost. */
+  lostUntil?: number;
   /** For an Undo: the place of the write that it takes back. */
   undid?: number;
 }
@@ -25,7 +31,7 @@ export interface RecordEdit {
 /** One write in progress. It leaves its source alone, so a refusal undoes everything. */
 export class Draft implements RecordSource {
   readonly context: WriteContext;
-  private readonly source: RecordSource;
+  readonly source: RecordSource;
   private readonly layer: RecordLayer;
   /** Records as `include` left them, with their history written. */
   private readonly included = new Map<string, Stored>();
@@ -99,13 +105,20 @@ export class Draft implements RecordSource {
     return Array.from(this.layer.own(), (after) => ({ before: this.source.get(after.id), after }));
   }
 
-  finish(): RecordEdit[] {
+  runLastSteps(): void {
     for (const step of this.lastSteps.values()) step();
-    return this.edits().map(({ before, after }) => {
-      if (!isWritable(after)) return { before, after };
-      const start = this.included.get(after.id) ?? before;
-      return { before, after: withHistory(start, after, this.asked.get(after.id) ?? {}, this.context) };
-    });
+  }
+
+  /** An edit as it is stored, once the last steps have run. */
+  withHistory({ before, after }: RecordEdit): RecordEdit {
+    if (!isWritable(after)) return { before, after };
+    const start = this.included.get(after.id) ?? before;
+    return { before, after: withHistory(start, after, this.asked.get(after.id) ?? {}, this.context) };
+  }
+
+  finish(): RecordEdit[] {
+    this.runLastSteps();
+    return this.edits().map((edit) => this.withHistory(edit));
   }
 }
 

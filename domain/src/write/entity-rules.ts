@@ -29,6 +29,8 @@ export interface EntityRules<E extends WritableEntity> {
   collection: string;
   createFields: z.ZodObject;
   patchFields: z.ZodObject;
+  /** The fields that only the server sets, but takes from a phone's copy when it has lost its own. */
+  copiedFields: z.ZodRawShape;
   commands?: Record<string, Command<E>>;
 
   /** For a field that a create leaves out, or that did not exist when a record was stored. */
@@ -64,7 +66,13 @@ export interface EntityRules<E extends WritableEntity> {
   settle?(draft: Draft, record: Stored<E>, before: Stored<E> | undefined, written: Edits<E>): void;
   /** Derives what follows from a deletion. */
   afterDelete?(draft: Draft, record: Stored<E>): void;
+  /** Names the fields of a copy that cannot be put back. */
+  unfitInCopy?(draft: Draft, copy: Edits<E>): string[];
+  /** Puts back what no patch can. `before` is absent if the server had lost the whole record. */
+  afterPutBack?(draft: Draft, record: Stored<E>, before: Stored<E> | undefined, copy: Edits<E>): void;
 
+  /** Whether a phone needs this record for its first screens. The rest is history, which follows. */
+  isCurrent?(fields: Fields<E>): boolean;
   /** What a phone works out for a record from the ones around it. */
   present?(source: RecordSource, record: Stored<E>): Edits<E> & Derived<E>;
   /** The groups that a phone files a record in, besides its container. */

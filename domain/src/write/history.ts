@@ -1,4 +1,5 @@
 import { changedFields, valueOf, type HistoryEntry, type Stored } from '../records.ts';
+import { CLOCK_TOLERANCE_MS } from '../time/dates.ts';
 import type { WriteContext } from './draft.ts';
 import type { Base } from './write.ts';
 
@@ -16,8 +17,8 @@ export function namesIn({ replaced, wanted }: HistoryEntry): string[] {
 /** Adds what one write did to a record's history. `asked` is what the write said to set on it. */
 export function withHistory(before: Stored | undefined, after: Stored, asked: object, context: WriteContext): Stored {
   const replaced = replacedValues(before, after);
-  const { userId: by, base, key, stamp, undid } = context;
-  const entry: HistoryEntry = { by, phone: base?.phone, key, stamp, undid, replaced };
+  const { userId: by, base, phone = base?.phone, key, stamp, undid, lostUntil } = context;
+  const entry: HistoryEntry = { by, phone, key, stamp, undid, lostUntil, replaced };
   for (const [name, value] of Object.entries<unknown>({ ...asked })) {
     if (!(name in replaced)) entry.wanted = { ...entry.wanted, [name]: { value, stamp: before?.stamps[name] } };
   }
@@ -75,7 +76,10 @@ function changesOf(context: WriteContext, record: Stored, name: string): History
 }
 
 export function isUnseen(context: WriteContext, record: Stored, name: string, entry: HistoryEntry): boolean {
-  return (entry.at ?? 0) > seenUpTo(context, record.id, name) && !isFromSamePhone(context, entry);
+  const seen = seenUpTo(context, record.id, name);
+  const { at = 0, stamp, lostUntil = -1 } = entry;
+  const sawItBeforeItWasLost = stamp <= seen && seen <= lostUntil;
+  return at > seen && !sawItBeforeItWasLost && !isFromSamePhone(context, entry);
 }
 
 export function unseenChangesOf(context: WriteContext, record: Stored, name: string): HistoryEntry[] {
@@ -86,4 +90,19 @@ export function unseenChangesOf(context: WriteContext, record: Stored, name: str
 export function unseenChangeOf(context: WriteContext, record: Stored, name: string): HistoryEntry | undefined {
   const last = changesOf(context, record, name).at(-1);
   return last && isUnseen(context, record, name, last) ? last : undefined;
+}
+
+/** A field's stamp, unless a clock that has since been put right had set it in the future. */
+export function believableStamp({ now = Infinity }: WriteContext, record: Stored, name: string): number {
+  const stamp = record.stamps[name] ?? 0;
+  return stamp > now + CLOCK_TOLERANCE_MS ? 0 : stamp;
+}
+
+/** The later write wins. One made after seeing all the others is the later, whatever its phone's clock says. */
+export function isLater(context: WriteContext, record: Stored, name: string): boolean {
+  const stamp = believableStamp(context, record, name);
+  if (context.stamp >= stamp) return true;
+  if (!context.base || context.lostUntil !== undefined) return false;
+  const seen = seenUpTo(context, record.id, name);
+  return stamp <= seen && record.history.every((entry) => (entry.at ?? 0) <= seen || !namesIn(entry).includes(name));
 }

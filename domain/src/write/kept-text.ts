@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fieldsSchemas, rulesOf } from '../entities.ts';
+import { rulesOf } from '../entities.ts';
 import { parseOrRefuse } from '../field-schemas.ts';
 import { LIMITS } from '../limits.ts';
 import { valueOf, type KeptText } from '../records.ts';
@@ -19,7 +19,11 @@ function loserOf(context: WriteContext, record: Editable, field: string, sent: V
   const { userId, base, stamp, position = stamp } = context;
   const author = wins ? unseenChangeOf(context, record, field) : { by: userId, phone: base?.phone, stamp };
   const value = (wins ? valueOf(record, field) : sent[field]) as KeptText['value'];
-  if (!author || isEmptyValue(value)) return [];
+  // Of two copies of one lost history, the later was made after seeing the earlier.
+  const isOlderCopy = [context, record.history.findLast(({ replaced }) => field in replaced)].every(
+    (write) => write?.lostUntil !== undefined,
+  );
+  if (!author || isEmptyValue(value) || isOlderCopy) return [];
   return [{ field, value, by: author.by, phone: author.phone, typedAt: author.stamp, keptAt: position }];
 }
 
@@ -80,6 +84,6 @@ export const settleText: Command = {
     // Its author can always dismiss it, even from a record that takes no more edits.
     if (kept && kept.by !== draft.context.userId) rules.permit?.(draft, record);
     draft.derive(record, { keptTexts: record.fields.keptTexts.filter((text) => text !== kept) });
-    return value === undefined ? undefined : parseOrRefuse(fieldsSchemas(record.entity).patch, { [field]: value });
+    return value === undefined ? undefined : parseOrRefuse(rules.patchFields, { [field]: value });
   },
 };

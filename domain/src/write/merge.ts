@@ -3,6 +3,7 @@ import type { Edits, Fields, WritableEntity } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 import { latest, requireLive, wasDeleted, type Editable } from './access.ts';
 import type { Draft } from './draft.ts';
+import { believableStamp, isLater } from './history.ts';
 import { keptTextsAfter } from './kept-text.ts';
 import { staleDeletionRefusal } from './unseen-work.ts';
 import type { Patch } from './write.ts';
@@ -36,7 +37,7 @@ export function patch(draft: Draft, target: Editable, { deleted, ...edits }: Pat
 function merge(draft: Draft, record: Editable, sent: Edits<WritableEntity>, before: Editable | undefined): void {
   const rules = rulesOf(record.entity);
   const { stamp } = draft.context;
-  const newer = Object.entries(sent).filter(([name]) => stamp >= (record.stamps[name] ?? 0));
+  const newer = Object.entries(sent).filter(([name]) => isLater(draft.context, record, name));
   const ignored = rules.review?.(draft, record, Object.fromEntries(newer), sent) ?? [];
   const applied = newer.filter(([name]) => !ignored.includes(name));
   const written: Edits<WritableEntity> = Object.fromEntries(applied);
@@ -47,7 +48,8 @@ function merge(draft: Draft, record: Editable, sent: Edits<WritableEntity>, befo
   }
 
   const current = latest(draft, record);
-  const stamps = { ...current.stamps, ...Object.fromEntries(applied.map(([name]) => [name, stamp])) };
+  const stamps = { ...current.stamps };
+  for (const [name] of applied) stamps[name] = Math.max(stamp, believableStamp(draft.context, record, name));
   const fields = { ...current.fields, ...written } as Fields<WritableEntity>;
   const merged = draft.put({ ...current, fields, stamps });
   rules.settle?.(draft, merged, before, written);

@@ -21,6 +21,11 @@ export class RecordLayer implements RecordSource {
     this.base = base;
   }
 
+  /** How many records have been put into this layer. */
+  get size(): number {
+    return this.records.size;
+  }
+
   get(id: string): Stored | undefined {
     return this.records.get(id) ?? this.base?.get(id);
   }

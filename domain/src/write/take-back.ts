@@ -84,9 +84,8 @@ function applyBlocked(draft: Draft, { record, names, blocked }: Effect): void {
   for (const { by, phone, key, stamp, wanted = {} } of blocked) {
     const values = Object.entries(wanted).filter(([name]) => names.includes(name));
     const fields = Object.fromEntries(values.map(([name, { value }]) => [name, value]));
-    // What it had seen was checked when it came.
-    const base = phone === undefined ? undefined : { phone, cursor: Infinity };
-    const context = { userId: by, stamp, key, base, position: draft.context.position };
+    // It gets no base, since what it had seen was checked when it came.
+    const context = { userId: by, phone, stamp, key, now: draft.context.now };
     orRefusal(() =>
       draft.include(context, (part) => patch(part, requireVisible(part, record.entity, record.id), fields)),
     );

@@ -1,11 +1,13 @@
-import { holderOf, isWritable, rulesOf, withContents } from '../entities.ts';
-import { memberName } from '../household/member-names.ts';
+import { holderOf, isPrivate, isWritable, rulesOf, withContents } from '../entities.ts';
+import { memberName } from '../household/members.ts';
 import { valueOf, type HistoryEntry, type WritableEntity } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 import { isSeenByAll } from '../visibility.ts';
 import type { Editable } from './access.ts';
 import type { Draft, WriteContext } from './draft.ts';
 import { AUDIENCE, DELETED, isFromSamePhone, isUnseen, seenUpTo, unseenChangesOf } from './history.ts';
+import type { RecordSource } from './record-layer.ts';
+import { idsNamedBy, type Write } from './write.ts';
 
 /** Something that someone did to a record, and that this writer had not seen. */
 interface Work {
@@ -88,4 +90,23 @@ export function staleSharingRefusal(draft: Draft, entity: WritableEntity, ids: r
     if (work.length > 0) return refusal(`changed this ${label}`);
   }
   return undefined;
+}
+
+/** A user may have deleted or shared what holds a record only because an earlier write, since refused, had dealt with it. */
+export function refusalAfterRefused(
+  write: Write,
+  refusedIds: readonly string[],
+  before: RecordSource,
+  after: RecordSource,
+): Refusal | undefined {
+  const named = idsNamedBy(write);
+  const live = refusedIds.filter((id) => before.get(id)?.state === 'live');
+  const isShared = live.some((id) => isPrivate(before, id) && !isPrivate(after, id));
+  const isDeleted = live.some((id) => !named.includes(id) && after.get(id)?.state !== 'live');
+  if (!isShared && !isDeleted) return undefined;
+  return new Refusal(
+    409,
+    `An earlier edit in it was not saved, so it was ${isShared ? 'not shared' : 'kept'}`,
+    'changed',
+  );
 }

@@ -9,6 +9,8 @@ export type Patch<E extends WritableEntity = WritableEntity> = Edits<E> & { dele
 export type Gesture<E extends WritableEntity = WritableEntity> =
   | { op: 'create'; entity: E; id: string; fields: Edits<E> }
   | { op: 'patch'; entity: E; id: string; fields: Patch<E> }
+  /** A phone's copy of a record whose changes the server has lost. */
+  | { op: 'putBack'; entity: E; id: string; fields: Patch<E> }
   | { op: 'patchMany'; entity: E; ids: string[]; fields: Patch<E> }
   | { op: 'command'; entity: E; ids: string[]; name: string; args?: object }
   /** Undoes the same user's write that had the key `of`, and named these ids. */

@@ -1,28 +1,57 @@
-import { changesFor, type Change, type ChangesPage, type Viewer } from '@couples/domain';
+import {
+  canSee,
+  changesFor,
+  isCurrentItself,
+  isCurrentWithContents,
+  type ChangesPage,
+  type Viewer,
+} from '@couples/domain';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database.ts';
-import { readFeed } from '../record-table.ts';
+import { readRecords } from '../record-table.ts';
+import { lostStretchAround } from './feed-gaps.ts';
+import { countVisible, readCurrent, readFeed, readFeedEnds } from './feed-queries.ts';
 
-const MIN_BATCH = 100;
+type Slice = Pick<ChangesPage, 'changes' | 'cursor' | 'more'>;
 
 @Injectable()
 export class ChangeFeed {
   constructor(private readonly database: Database) {}
 
-  async page(viewer: Viewer, since: number, limit: number): Promise<ChangesPage> {
-    const found: Change[] = [];
-    const batch = Math.max(limit + 1, MIN_BATCH);
-    // Records that went before the viewer joined give no change, so a batch can leave the page short.
-    for (let from = since, isLast = false; !isLast && found.length <= limit;) {
-      const { records, reached } = await this.database.run((sql) => readFeed(sql, viewer, from, batch));
-      found.push(...changesFor(records, viewer));
-      from = reached;
-      isLast = records.length < batch;
-    }
-    const changes = found.slice(0, limit);
-    const cursor = changes.at(-1)?.updatedAt ?? since;
-    const { generation } = this.database;
-    return { changes, cursor, more: found.length > limit, now: Date.now(), generation, joinedAt: viewer.joinedAt };
+  /** What a phone needs to know before it can trust a page. `seen` are places that it has been given. */
+  describe(viewer: Viewer, seen: number[]): Promise<Omit<ChangesPage, keyof Slice>> {
+    const { generation, installationId: installation } = this.database;
+    return this.database.run(async (sql) => {
+      const ends = await readFeedEnds(sql, viewer);
+      let lost: ChangesPage['lost'];
+      for (const place of new Set(seen)) lost ??= await lostStretchAround(sql, viewer.householdId, place, ends.head);
+      return { ...ends, now: Date.now(), generation, installation, joinedAt: viewer.joinedAt, lost };
+    });
+  }
+
+  async changes(viewer: Viewer, since: number, limit: number, removalsAfter = 0): Promise<Slice> {
+    // What went before the viewer joined was never theirs to lose.
+    const range = { since, limit: limit + 1, removalsAfter: Math.max(removalsAfter, viewer.joinedAt) };
+    const records = await this.database.run((sql) => readFeed(sql, viewer, range));
+    const changes = changesFor(records.slice(0, limit), viewer);
+    return { changes, cursor: changes.at(-1)?.updatedAt ?? since, more: records.length > limit };
+  }
+
+  /** Only what the first screens need, however long the household's history is. */
+  current(viewer: Viewer, since: number, limit: number): Promise<Slice> {
+    return this.database.run(async (sql) => {
+      const found = await readCurrent(sql, viewer, since, limit + 1);
+      const records = found.slice(0, limit);
+      const holderIds = records.filter(isCurrentWithContents).map(({ id }) => id);
+      const contents = await readRecords(sql, viewer.householdId, [], holderIds);
+      const along = contents.filter((record) => canSee(record, viewer.userId) && !isCurrentItself(record));
+      const cursor = records.at(-1)?.updatedAt ?? since;
+      return { changes: changesFor([...records, ...along], viewer), cursor, more: found.length > limit };
+    });
+  }
+
+  count(viewer: Viewer): Promise<number> {
+    return this.database.run((sql) => countVisible(sql, viewer));
   }
 
   async heads(householdIds: string[]): Promise<Map<string, number>> {

@@ -6,8 +6,8 @@ import { Member } from '../../auth/caller.ts';
 import { Database } from '../../database/database.ts';
 import type { Sql } from '../../database/sql.ts';
 import { InHousehold } from '../../http/route-docs.ts';
-import { readDeleted } from '../record-table.ts';
 import { RecordLoader } from '../write/record-loader.ts';
+import { readDeleted } from './feed-queries.ts';
 
 const BATCH = LIMITS.deletedPerPage + 1;
 const pageQuery = z.object({ before: z.coerce.number().int().min(0).default(Number.MAX_SAFE_INTEGER) });

@@ -88,7 +88,7 @@ export class Subscription {
       return sources.onStarted();
     }
     for (let more = head > this.position; more && peer.isOpen;) {
-      const page = await sources.feed.page(this.viewer, this.position, LIMITS.changesPerPage);
+      const page = await sources.feed.changes(this.viewer, this.position, LIMITS.changesPerPage);
       const last = page.more ? undefined : page.changes.at(-1);
       for (const change of page.changes) peer.send(change === last ? change : { ...change, more: true });
       this.position = page.cursor;

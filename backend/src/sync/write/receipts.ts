@@ -61,3 +61,11 @@ export function unlessRefused<T>(result: T | Refusal): T {
   if (result instanceof Refusal) throw result;
   return result;
 }
+
+/** The phone has these writes' answers, and will not send them again. */
+export async function acknowledge(sql: Sql, userId: string, keys: readonly string[]): Promise<void> {
+  await sql.query(
+    `UPDATE receipts SET "acknowledgedAtAge" = (SELECT age FROM installation) WHERE "userId" = ? AND key IN (?)`,
+    [userId, keys],
+  );
+}

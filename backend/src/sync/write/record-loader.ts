@@ -1,6 +1,7 @@
 import { holderOf, RecordLayer, Refusal, type Published, type RecordSource, type Stored } from '@couples/domain';
 import type { Sql } from '../../database/sql.ts';
-import { readRecords } from '../record-table.ts';
+import { readIdsIn, readRecords } from '../record-table.ts';
+import { SLICE, slicesOf } from './slices.ts';
 
 /**
  * Feeds the database to the rules, which are synchronous and pure. It runs them, notes what they asked for
@@ -18,6 +19,7 @@ export class RecordLoader implements RecordSource {
   constructor(
     private readonly sql: Sql,
     private readonly householdId: string,
+    private readonly pause?: () => Promise<void>,
   ) {}
 
   get(id: string): Published | undefined {
@@ -54,10 +56,30 @@ export class RecordLoader implements RecordSource {
     const [ids, containerIds] = [[...this.missingIds], [...this.missingContainers]];
     this.missingIds = new Set();
     this.missingContainers = new Set();
-    const records = await readRecords(this.sql, this.householdId, ids, containerIds);
+    const records = await this.read(ids, containerIds);
     for (const id of ids) this.askedIds.add(id);
     for (const id of containerIds) this.askedContainers.add(id);
     for (const record of records) this.loaded.put(record);
     this.likelyIds = records.flatMap((record) => holderOf(record) ?? []);
+    if (records.length > SLICE) await this.pause?.();
+  }
+
+  private async read(ids: string[], containerIds: string[]): Promise<Published[]> {
+    const { sql, householdId } = this;
+    if (ids.length + containerIds.length <= SLICE) {
+      const all = await readRecords(sql, householdId, ids, containerIds, SLICE + 1);
+      if (all.length <= SLICE) return all;
+    }
+    let wanted = ids;
+    for (const slice of slicesOf(containerIds)) {
+      await this.pause?.();
+      wanted = wanted.concat(await readIdsIn(sql, householdId, slice));
+    }
+    const records: Published[] = [];
+    for (const slice of slicesOf(wanted)) {
+      await this.pause?.();
+      records.push(...(await readRecords(sql, householdId, slice)));
+    }
+    return records;
   }
 }
