@@ -50,7 +50,7 @@ test('someone who left on another phone is shown their unsent edits', async ({ b
   await home.b.leave();
   await ben.setOffline(false);
   await expect(ben.role('heading', 'You left this household')).toBeVisible();
-  await expect(ben.text('Never sent')).toBeVisible();
+  await expect(ben.text('Add “Never sent”')).toBeVisible();
   await ben.tap('Discard and continue');
   await expect(ben.button('Create household')).toBeVisible();
 });

@@ -175,8 +175,20 @@ export class Phone {
     return () => void (isCut = false);
   }
 
+  /** Local storage and IndexedDB together, as text. */
   stored() {
-    return this.page.evaluate(() => JSON.stringify(localStorage));
+    return this.page.evaluate<string>(`(async () => {
+      const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const all = { ...localStorage };
+      for (const { name } of await indexedDB.databases()) {
+        const database = await result(indexedDB.open(name));
+        const store = database.transaction('cache').objectStore('cache');
+        const [keys, values] = await Promise.all([result(store.getAllKeys()), result(store.getAll())]);
+        keys.forEach((key, index) => (all[key] = values[index]));
+        database.close();
+      }
+      return JSON.stringify(all);
+    })()`);
   }
 
   /** A real finger, in small moves. */

@@ -47,7 +47,7 @@ interface QuickAddState {
 function warningFor({ view, store }: Workspace, draft?: FieldDraft, place?: AddPlace): string | undefined {
   if (!draft?.target || textOf(draft) === '') return undefined;
   if (draft.target.id !== place?.id) {
-    return store.getState().isWhole
+    return store.getState().hasCurrent
       ? 'The list you were adding to was deleted, or made private. Your text is still here.'
       : 'The list you were adding to has not loaded yet.';
   }

@@ -1,6 +1,7 @@
 import type { EntityName } from '@couples/domain';
 import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { Offer } from '../sync/recovery/recovery';
 import type { Shown, View } from '../sync/view';
 import type { SyncState, Workspace } from '../sync/workspace';
 
@@ -14,6 +15,10 @@ export function useWorkspace(): Workspace {
 
 export function useSyncState<T>(select: (state: SyncState) => T): T {
   return useStore(useWorkspace().store, select);
+}
+
+export function useRecoveryOffer(): Offer | undefined {
+  return useStore(useWorkspace().recovery.store, ({ offer }) => offer);
 }
 
 /** Renders again only when the result is another value, so `select` must not build a new object. */

@@ -8,6 +8,8 @@ import { HouseholdSetupScreen } from '../screens/household/HouseholdSetupScreen'
 import { ListDetailScreen } from '../screens/lists/ListDetailScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { NewListScreen } from '../screens/lists/NewListScreen';
+import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
+import { StrandedScreen } from '../screens/recovery/StrandedScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ItemDetailScreen } from '../screens/shopping/ItemDetailScreen';
 import { CheckInEditorScreen } from '../screens/spending/CheckInEditorScreen';
@@ -68,6 +70,8 @@ export function HouseholdStack(): ReactNode {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
           <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+          <Stack.Screen name="Recovery" component={RecoveryScreen} />
+          <Stack.Screen name="Stranded" component={StrandedScreen} />
         </>
       )}
     </Stack.Navigator>

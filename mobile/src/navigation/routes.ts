@@ -23,6 +23,8 @@ export type StackRoutes = {
   Settings: undefined;
   SyncStatus: undefined;
   RecentlyDeleted: undefined;
+  Recovery: undefined;
+  Stranded: undefined;
 };
 
 /** Where each kind of record is shown in full. */

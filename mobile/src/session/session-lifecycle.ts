@@ -1,28 +1,25 @@
 import { Refusal, type User } from '@couples/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
-import { createApiClient, type ApiCall } from '../services/api-client';
+import type { ApiCall } from '../services/api-client';
 import { notifier } from '../services/notifier';
 import { resetPreferences, usePreferences } from '../services/preferences';
-import { openWebSocket, SERVER_URL } from '../services/server';
-import { adaptSocket } from '../services/socket';
-import { systemClock } from '../sync/ports';
-import { householdsWithQueue } from '../sync/storage-keys';
-import { Workspace } from '../sync/workspace';
+import { householdsWithQueue, workspacePrefix } from '../sync/storage-keys';
+import type { Workspace } from '../sync/workspace';
+import { offerToBringOver } from './bring-over';
+import { deviceWorkspace } from './device-workspace';
+import { copiesKeptFor, keepCopy, unmarkCopy, type KeptCopy } from './kept-copies';
 import { accountOf, askServer, readAccount, useSession, writeAccount, type Account } from './session-store';
 
-async function openWorkspace({ token, userId }: Account, householdId: string): Promise<Workspace> {
-  const workspace = new Workspace(
-    { userId, householdId },
-    {
-      storage: AsyncStorage,
-      api: createApiClient(SERVER_URL, token),
-      openSocket: (events) => adaptSocket(openWebSocket(token), events),
-      clock: systemClock,
-      newId: randomUUID,
-    },
-  );
-  workspace.store.subscribe(({ ended, waiting, refused }, before) => {
+async function openWorkspace(
+  { token, userId, email }: Account,
+  householdId: string,
+  kept: KeptCopy[],
+): Promise<Workspace> {
+  const workspace = deviceWorkspace({ userId, householdId }, token);
+  workspace.store.subscribe(({ ended, stranded, hasSynced, waiting, refused }, before) => {
+    if (stranded && !before.stranded) void keepCopy({ ...workspace.identity, email });
+    if (!stranded && before.stranded) void unmarkCopy(workspace.identity);
+    if (hasSynced && !before.hasSynced) void takeUpCopies(kept, workspace, token);
     if (ended === before.ended || useSession.getState().workspace !== workspace) return;
     if (ended === 'signedOut') void expireSession();
     // With unsent edits, the user sees them first.
@@ -32,13 +29,29 @@ async function openWorkspace({ token, userId }: Account, householdId: string): P
   return workspace;
 }
 
+async function takeUpCopies(kept: KeptCopy[], workspace: Workspace, token: string): Promise<void> {
+  for (const copy of kept) {
+    if (workspacePrefix(copy) === workspacePrefix(workspace.identity)) await unmarkCopy(copy);
+    else await offerToBringOver(deviceWorkspace(copy, token), workspace);
+  }
+}
+
 async function enter(account: Account): Promise<void> {
-  if (usePreferences.getState().userId !== account.userId) resetPreferences(account.userId);
+  const kept = await copiesKeptFor(account.email);
+  const { userId: lastUserId } = usePreferences.getState();
+  if (kept.some(({ userId }) => userId === lastUserId)) usePreferences.setState({ userId: account.userId });
+  else if (lastUserId !== account.userId) resetPreferences(account.userId);
   // Edits left in a household that the user is no longer in are shown to them before they go on.
   const queued = await householdsWithQueue(AsyncStorage, account.userId);
-  const householdId = queued.find((id) => id !== account.householdId) ?? account.householdId;
-  await useSession.getState().workspace?.close();
-  const workspace = householdId ? await openWorkspace(account, householdId) : undefined;
+  const isLeft = (id: string): boolean =>
+    id !== account.householdId && !kept.some(({ householdId }) => householdId === id);
+  const householdId = queued.find(isLeft) ?? account.householdId;
+  const previous = useSession.getState().workspace;
+  if (previous) {
+    useSession.setState({ isLoading: true, workspace: undefined });
+    await Promise.all([previous.close(), notifier.clear()]);
+  }
+  const workspace = householdId ? await openWorkspace(account, householdId, kept) : undefined;
   useSession.setState({ isLoading: false, account, workspace, notice: undefined });
 }
 
@@ -65,9 +78,17 @@ export async function askAsUser<Body>(call: ApiCall): Promise<Body> {
   try {
     return await askServer<Body>(call);
   } catch (error) {
-    if (error instanceof Refusal && error.status === 401) await expireSession();
+    // A workspace finds out first whether the session was ended or lost.
+    if (error instanceof Refusal && error.status === 401)
+      await (useSession.getState().workspace?.wake() ?? expireSession());
     throw error;
   }
+}
+
+/** Goes on without a household that the server has lost. Its copy stays on the phone. */
+export async function setHouseholdAside(): Promise<void> {
+  const { account } = useSession.getState();
+  if (account) await enterAndRemember({ ...account, householdId: null });
 }
 
 export async function forgetHousehold(): Promise<void> {

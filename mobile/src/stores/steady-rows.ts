@@ -60,7 +60,7 @@ export class SteadyRows<Row> {
       this.workspace.view.onChange((before, after) => this.noteTick(before, after)),
       this.workspace.store.subscribe((now, before) => {
         // Only an edit made on this phone lengthens the queue.
-        if (now.revision !== before.revision) this.refresh(now.waiting > before.waiting);
+        if (now.revision !== before.revision) this.refresh(now.ownEdits > before.ownEdits);
       }),
       useHold.subscribe(() => this.settle()),
     ];

@@ -1,13 +1,13 @@
 import {
   changedFields,
-  fieldsSchemas,
+  CLOCK_TOLERANCE_MS,
   fieldsSetBy,
   idsNamedBy,
   isPrivate,
   isWritable,
   LIMITS,
   nameOf,
-  parseOrRefuse,
+  parseWrite,
   Refusal,
   rulesOf,
   valueOf,
@@ -46,8 +46,9 @@ interface Surroundings {
 
 /** Turns what the user does into queued writes, and shows each at once. */
 export class Editor {
+  editCount = 0;
   /** The name that this phone's writes carry. It is shared by all in one unbroken queue. */
-  private phoneName: string | undefined;
+  private name: string | undefined;
 
   constructor(
     private readonly copy: LocalCopy,
@@ -57,7 +58,29 @@ export class Editor {
 
   /** Carries on under the name in the stored queue, whose writes this phone now shows as its own. */
   adoptQueue(): void {
-    this.phoneName = this.outbox.pending().at(-1)?.write.base?.phone ?? this.phoneName;
+    this.name = this.outbox.pending().at(-1)?.write.base?.phone ?? this.name;
+  }
+
+  phoneName(): string {
+    // A refused write may be tried again, and must not count what is written from now on as seen.
+    const isSpent =
+      this.outbox.size === 0 && this.outbox.refusals().some(({ write }) => write.base?.phone === this.name);
+    if (!this.name || isSpent) this.name = this.outside.newId().slice(0, 8);
+    return this.name;
+  }
+
+  /** The time has turned out to be earlier by this much, so unsent writes that are now in the future move back with it. */
+  setClockBack(byMs: number): void {
+    const unsent: QueuedWrite[] = [];
+    let previous = this.sent().at(-1)?.write.editedAt ?? 0;
+    for (const entry of this.unsent()) {
+      const { editedAt } = entry.write;
+      const isInFuture = editedAt > this.outside.now() + CLOCK_TOLERANCE_MS;
+      const corrected = isInFuture ? Math.max(editedAt - byMs, previous + 1) : editedAt;
+      unsent.push(isInFuture ? { ...entry, write: { ...entry.write, editedAt: corrected } } : entry);
+      previous = Math.max(previous, corrected);
+    }
+    this.replaceUnsent(unsent);
   }
 
   /** Throws a Refusal, and then changes nothing. */
@@ -66,31 +89,27 @@ export class Editor {
   }
 
   writeFor(gesture: Gesture, glance?: Glance): Write {
-    // A refused write may be tried again, and must not count what is written from now on as seen.
-    const isNameSpent = ({ write }: QueuedWrite): boolean => write.base?.phone === this.phoneName;
-    if (!this.phoneName || (this.outbox.size === 0 && this.outbox.refusals().some(isNameSpent))) {
-      this.phoneName = this.outside.newId().slice(0, 8);
-    }
     const { wasPrivate: _wasPrivate, ...seen } =
       glance ?? this.copy.glance(gesture.op === 'create' ? [] : idsNamedBy(gesture));
     return {
       ...gesture,
-      editedAt: Math.max(this.outside.now(), this.copy.replica.newestSeen + 1, this.outbox.latest + 1),
-      base: { phone: this.phoneName, ...seen },
+      editedAt: Math.max(this.outside.now(), this.outbox.latest.editedAt + 1),
+      base: { phone: this.phoneName(), ...seen },
       private: (glance?.wasPrivate && isTyping(gesture)) || undefined,
     };
   }
 
   entryFor(write: Write, restores?: Stored[]): QueuedWrite {
-    const turn = Math.max(this.outside.now(), write.editedAt, this.outbox.latest + 1);
+    const turn = Math.max(this.outside.now(), this.outbox.latest.turn + 1);
     return { key: this.outside.newId(), write, turn, unsent: true, restores };
   }
 
   /** Puts a write at the end of the queue, or wherever privacy needs it. Throws a Refusal. */
   enqueue(unchecked: QueuedWrite): Applied {
     const { records } = this.copy.overlay;
-    const trial = this.copy.overlay.tryOut({ ...unchecked, write: checked(unchecked.write) });
+    const trial = this.copy.overlay.tryOut({ ...unchecked, write: parseWrite(unchecked.write) });
     if (trial instanceof Refusal) throw trial;
+    this.editCount += 1;
     const entry = { ...markedIfPrivate(trial, records), ...namesFor(trial) };
     const isDeletion = trial.edits.some(({ after }) => after.state !== 'live');
 
@@ -156,6 +175,7 @@ export class Editor {
 
   /** What was done in private is undone only in private. */
   private takeBack({ key, write }: QueuedWrite, edits: readonly RecordEdit[], wasInPrivate = false): void {
+    this.editCount += 1;
     const refusals = this.outbox.refusals().filter((refused) => refused.key.startsWith(key));
     for (const refused of refusals) this.outbox.discard(refused.key);
     const last = this.outbox.pending().at(-1);
@@ -171,12 +191,6 @@ export class Editor {
 
 function isTyping(gesture: Gesture): boolean {
   return Object.keys(fieldsSetBy(gesture)).some((name) => name in rulesOf(gesture.entity).typedFields);
-}
-
-function checked(write: Write): Write {
-  if (!('fields' in write)) return write;
-  const schemas = fieldsSchemas(write.entity);
-  return { ...write, fields: parseOrRefuse(write.op === 'create' ? schemas.create : schemas.patch, write.fields) };
 }
 
 function namesFor({ entry, after }: { entry: QueuedWrite; after: RecordSource }): Partial<QueuedWrite> {

@@ -1,4 +1,4 @@
-import { isPrivate, LIMITS, withHolders } from '@couples/domain';
+import { isPrivate, LIMITS, withHolders, type RecordSource } from '@couples/domain';
 import type { Glance } from './glance';
 import { Overlay, type Trial } from './overlay';
 import type { Outbox } from './queue/outbox';
@@ -37,12 +37,10 @@ export class LocalCopy {
   glance(ids: readonly string[]): Glance {
     const { records } = this.overlay;
     const named = new Set(ids);
-    const isInView = (id: string): boolean =>
-      !this.staleIds.has(id) && withHolders(records, id).some((record) => named.has(record.id));
-    const ahead = named.size > 0 ? [...this.replica.ahead].filter(([id]) => isInView(id)) : [];
+    const ahead = this.aheadWithin(named);
     return {
       cursor: this.shownCursor,
-      ahead: ahead.length > 0 ? Object.fromEntries(ahead.slice(-LIMITS.idsPerWrite)) : undefined,
+      ahead: ahead.length > 0 ? Object.fromEntries(ahead) : undefined,
       masked: this.overlay.masks.around(named, records),
       wasPrivate: ids.some((id) => isPrivate(records, id)),
     };
@@ -64,7 +62,7 @@ export class LocalCopy {
   replay(): void {
     const old = this.overlay;
     this.overlay = this.overlayOf(this.outbox.pending());
-    this.shownCursor = this.replica.settledCursor;
+    this.shownCursor = this.replica.feed.settledCursor;
     for (const { records, pendingIds } of [old, this.overlay]) {
       for (const { id } of records.own()) this.staleIds.add(id);
       for (const id of pendingIds) this.staleIds.add(id);
@@ -86,8 +84,32 @@ export class LocalCopy {
     }
   }
 
+  private aheadWithin(named: ReadonlySet<string>): [id: string, updatedAt: number][] {
+    const { records } = this.overlay;
+    const { ahead } = this.replica;
+    // During a download nearly everything is ahead, so it is quicker to look from the named records inwards.
+    const ids =
+      ahead.size > LIMITS.idsPerWrite
+        ? outermostWithin(records, named)
+        : [...ahead.keys()].filter((id) => withHolders(records, id).some((record) => named.has(record.id)));
+    return ids.flatMap((id): [string, number][] => {
+      const updatedAt = ahead.get(id);
+      return updatedAt && !this.staleIds.has(id) ? [[id, updatedAt]] : [];
+    });
+  }
+
   private show(ids: string[]): void {
     this.view.refresh(this.overlay, ids);
     if (!this.isGathering) this.onShown();
   }
+}
+
+/** These records and what is inside them, as many as one write can name. */
+function outermostWithin(records: RecordSource, named: ReadonlySet<string>): string[] {
+  const ids = [...named];
+  for (const id of ids) {
+    if (ids.length >= LIMITS.idsPerWrite) break;
+    for (const child of records.childrenOf(id).slice(0, LIMITS.idsPerWrite - ids.length)) ids.push(child.id);
+  }
+  return ids;
 }

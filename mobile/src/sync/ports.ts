@@ -1,13 +1,8 @@
 import type { ApiClient } from '../services/api-client';
+import type { KeyValueStorage } from '../services/key-value-storage';
 import type { Socket, SocketEvents } from '../services/socket';
 
-/** The part of AsyncStorage that sync uses. */
-export interface KeyValueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
-  multiSet(pairs: [string, string][]): Promise<void>;
-  multiRemove(keys: readonly string[]): Promise<void>;
-}
+export type { KeyValueStorage };
 
 export interface Clock {
   now(): number;
@@ -18,6 +13,8 @@ export interface Clock {
 /** Everything outside that sync touches. The app plugs in the phone, and tests plug in faults. */
 export interface SyncPorts {
   storage: KeyValueStorage;
+  /** For the records, where `storage` is too small to hold a household's years. */
+  bulkStorage?: KeyValueStorage;
   api: ApiClient;
   openSocket(events: SocketEvents): Socket;
   clock: Clock;

@@ -1,24 +1,17 @@
-import { LIMITS, type ChangesPage, type NotificationMessage, type ServerMessage } from '@couples/domain';
+import type { NotificationMessage, ServerMessage } from '@couples/domain';
 import type { Socket } from '../services/socket';
+import { CatchUp, type CatchUpEvents } from './catch-up';
 import type { SyncPorts } from './ports';
 import type { Replica } from './replica';
 import { backoffMs, Timer } from './timer';
 
 const QUIET_MS = 15_000;
 const ANSWER_MS = 10_000;
-const PAGE_TIMEOUT_MS = 45_000;
-const MIN_PAGE = 50;
 
-export type Ending = 'signedOut' | 'notMember';
-
-interface ReceiverEvents {
-  /** The replica has changed. */
-  onProgress(): void;
+interface ReceiverEvents extends CatchUpEvents {
   onNotification(message: NotificationMessage): void;
-  /** Whether the server has been heard since the network last changed or failed. */
+  /** Whether the server has been heard, and found to be the one that the records came from, on this connection. */
   onContact(isInTouch: boolean): void;
-  onReachability(isReachable: boolean, problem?: string): void;
-  onEnded(ending: Ending): void;
 }
 
 /** One try at being live. Events from any but the current one are ignored. */
@@ -26,14 +19,15 @@ interface Connection {
   socket?: Socket;
   /** Live messages wait here until the catch-up has finished. */
   held: ServerMessage[] | undefined;
+  hasHadPage?: boolean;
 }
 
 /** Keeps the replica current: subscribe, catch up, then follow the socket. */
 export class Receiver {
   private readonly timer: Timer;
+  private readonly pages: CatchUp;
   private connection: Connection | undefined;
   private failures = 0;
-  private pageSize: number = LIMITS.changesPerPage;
 
   constructor(
     private readonly ports: SyncPorts,
@@ -42,6 +36,7 @@ export class Receiver {
     private readonly events: ReceiverEvents,
   ) {
     this.timer = new Timer(ports.clock);
+    this.pages = new CatchUp(ports, householdId, replica, events);
   }
 
   /** Connects afresh. A socket that looks open may have died while the app was away. */
@@ -79,8 +74,16 @@ export class Receiver {
       this.timer.set(ANSWER_MS, () => this.giveUpOnSilence());
     });
     if (message.type === 'subscribed') void this.goLive(connection);
-    else if (connection.held) connection.held.push(message);
+    else if (connection.held) this.hold(connection, message);
     else this.follow(message);
+  }
+
+  /** A long download does not keep a partner's edit off the screen. Only the cursor has to wait for it. */
+  private hold(connection: Connection, message: ServerMessage): void {
+    connection.held?.push(message);
+    if (message.type !== 'change' || !connection.hasHadPage) return;
+    this.replica.apply(message);
+    this.events.onProgress();
   }
 
   private follow(message: ServerMessage): void {
@@ -124,43 +127,13 @@ export class Receiver {
     this.failures += 1;
   }
 
-  private async catchUp(connection: Connection): Promise<boolean> {
-    const { replica, ports, events } = this;
-    for (;;) {
-      const askedAt = ports.clock.now();
-      const path = `/households/${this.householdId}/changes?since=${replica.cursor}&limit=${this.pageSize}`;
-      const reply = await ports.api<ChangesPage>({ method: 'GET', path, timeoutMs: PAGE_TIMEOUT_MS });
-      if (this.connection !== connection) return false;
-      if (reply.kind !== 'ok') {
-        const status = reply.kind === 'refused' && reply.status;
-        if (status === 401 || status === 403) events.onEnded(status === 401 ? 'signedOut' : 'notMember');
-        else events.onReachability(false, reply.kind === 'refused' ? reply.message : reply.problem);
-        // A page too large for a weak signal would time out for ever.
-        if (ports.clock.now() - askedAt >= PAGE_TIMEOUT_MS) this.pageSize = Math.max(MIN_PAGE, this.pageSize >> 2);
-        return false;
-      }
-      replica.clockOffset = Math.round(reply.body.now - (askedAt + ports.clock.now()) / 2);
-      const isDone = this.applyPage(reply.body);
-      events.onProgress();
-      events.onContact(true);
-      events.onReachability(true);
-      if (isDone) return true;
-    }
-  }
-
-  private applyPage({ changes, cursor, more, generation, joinedAt }: ChangesPage): boolean {
-    const { replica } = this;
-    const history = `${generation}/${joinedAt}`;
-    if (replica.history !== history) {
-      const wasFromStart = replica.cursor === 0;
-      // With no history yet, the replica holds only answers, which are as good as this page.
-      if (replica.history === undefined) replica.history = history;
-      else replica.startOver(history);
-      if (!wasFromStart) return false;
-    }
-    for (const change of changes) replica.apply(change);
-    if (more) replica.cursor = cursor;
-    else replica.settleAt(cursor);
-    return !more;
+  private catchUp(connection: Connection): Promise<boolean> {
+    return this.pages.run(
+      () => this.connection === connection,
+      () => {
+        connection.hasHadPage = true;
+        this.events.onContact(true);
+      },
+    );
   }
 }

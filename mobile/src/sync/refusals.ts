@@ -1,11 +1,11 @@
 import {
   idsNamedBy,
-  isPrivate,
   nameOf,
   orRefusal,
   Refusal,
+  refusalAfterRefused,
+  type BatchResult,
   type Gesture,
-  type RefusedPart,
   type Write,
 } from '@couples/domain';
 import type { Editor } from './editor';
@@ -16,12 +16,15 @@ import { losesNothing, narrowed, type QueuedWrite, type Refused } from './queue/
 
 /** The writes that were refused: which are worth keeping, and what the user can do about them. */
 export class Refusals {
+  /** For while a missing record may yet be put back, so that even a tick on it is worth trying again. */
+  keepsAll = false;
   private readonly listeners = new Set<(entry: QueuedWrite) => void>();
 
   constructor(
     private readonly editor: Editor,
     private readonly copy: LocalCopy,
     private readonly outbox: Outbox,
+    private readonly now: () => number,
   ) {}
 
   /** Tells of each write that the server refuses whole, if it is kept. Returns a function that stops. */
@@ -39,22 +42,24 @@ export class Refusals {
     this.copy.replay();
   }
 
-  take(entry: QueuedWrite, refused: Refused): void {
-    const kept = this.keep(entry, refused);
-    if (kept) for (const listener of this.listeners) listener(kept);
-    else this.outbox.discard(entry.key);
-    this.holdWhatFollows(idsNamedBy(entry.write));
-  }
-
-  /** Each record that a write on many left alone becomes a refused write of its own. */
-  takeParts(entry: QueuedWrite, parts: readonly RefusedPart[]): void {
-    for (const { id, ...refused } of parts) {
-      const record = this.copy.replica.get(id);
-      const part = narrowed(entry, (other) => other === id);
-      if (part)
-        this.keep({ ...part, key: `${entry.key}.${id}`, subject: record ? nameOf(record) : part.subject }, refused);
+  /** Takes the server's result for each write of a batch out of the queue. */
+  take(batch: readonly QueuedWrite[], results: readonly BatchResult[]): void {
+    const refusedIds: string[] = [];
+    for (const [index, entry] of batch.entries()) {
+      const result = results[index];
+      if (!result || !this.outbox.has(entry.key)) continue;
+      if ('status' in result) {
+        refusedIds.push(...idsNamedBy(entry.write));
+        this.takeWhole(entry, result);
+        continue;
+      }
+      this.outbox.markAnswered(entry.key);
+      for (const { id, ...refused } of result.refused ?? []) {
+        refusedIds.push(id);
+        this.takePart(entry, id, refused);
+      }
     }
-    if (parts.length > 0) this.holdWhatFollows(parts.map(({ id }) => id));
+    this.holdWhatFollows(refusedIds.filter((id) => this.copy.replica.get(id)));
   }
 
   /** Queues them again as they were made. Returns why those that still cannot apply stay refused. */
@@ -92,23 +97,31 @@ export class Refusals {
     return failures;
   }
 
-  /** The user may have deleted or shared what holds these records only because the refused write had dealt with them. */
-  private holdWhatFollows(ids: readonly string[]): void {
-    const pending = this.outbox.pending();
-    if (!ids.some((id) => this.copy.replica.get(id))) return;
+  private takeWhole(entry: QueuedWrite, refused: Refused): void {
+    const kept = this.keep(entry, refused);
+    if (kept) for (const listener of this.listeners) listener(kept);
+    else this.outbox.discard(entry.key);
+  }
+
+  /** A record that a write on many left alone becomes a refused write of its own. */
+  private takePart(entry: QueuedWrite, id: string, refused: Refused): void {
+    const record = this.copy.replica.get(id);
+    const part = narrowed(entry, (other) => other === id);
+    if (part)
+      this.keep({ ...part, key: `${entry.key}.${id}`, subject: record ? nameOf(record) : part.subject }, refused);
+  }
+
+  /** For records whose edits came to nothing. It does for the unsent writes what the server does within a batch. */
+  holdWhatFollows(ids: readonly string[]): void {
+    if (ids.length === 0) return;
     const overlay = this.copy.overlayOf([]);
-    for (const entry of pending) {
+    for (const entry of this.outbox.pending()) {
       const trial = overlay.tryOut(entry);
       if (trial instanceof Refusal) continue;
-      const named = idsNamedBy(entry.write);
-      const live = ids.filter((id) => overlay.records.get(id)?.state === 'live');
-      const isShared = live.some((id) => isPrivate(overlay.records, id) && !isPrivate(trial.after, id));
-      const isDeleted = live.some((id) => !named.includes(id) && trial.after.get(id)?.state !== 'live');
-      const message = `An earlier edit in it was not saved, so it was ${isShared ? 'not shared' : 'kept'}`;
-      const mustHold = entry.unsent && (isShared || isDeleted);
-      if (!mustHold) overlay.commit(trial);
+      const refusal = entry.unsent && refusalAfterRefused(entry.write, ids, overlay.records, trial.after);
+      if (!refusal) overlay.commit(trial);
       else if (this.isUndone(entry)) this.outbox.discard(entry.key);
-      else this.keep(entry, { status: 409, message, reason: 'changed' });
+      else this.keep(entry, refusal);
     }
   }
 
@@ -117,7 +130,15 @@ export class Refusals {
     const { key, write, turn, subject, within, restores } = entry;
     // A record that has gone private leaves nothing behind but what this user typed.
     const context = refused.status === 404 ? {} : { subject, within, restores };
-    const kept = { key, write, turn, ...context, refusal: refused.message, reason: refused.reason };
+    const kept = {
+      key,
+      write,
+      turn,
+      ...context,
+      refusal: refused.message,
+      reason: refused.reason,
+      refusedAt: this.now(),
+    };
     this.outbox.markRefused(kept);
     return kept;
   }
@@ -129,7 +150,7 @@ export class Refusals {
   private isWorthKeeping(entry: QueuedWrite, refused: Refused): boolean {
     const { write } = entry;
     if (this.isUndone(entry)) return false;
-    if (!losesNothing(write, refused)) return true;
+    if (!losesNothing(write, refused) || (this.keepsAll && write.op !== 'putBack')) return true;
     // A tick still belongs with the refused write that would have made its record.
     const ids = idsNamedBy(write);
     return this.outbox.refusals().some((earlier) => earlier.write.op === 'create' && ids.includes(earlier.write.id));

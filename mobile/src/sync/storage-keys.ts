@@ -1,4 +1,4 @@
-import type { Identity, KeyValueStorage } from './ports';
+import type { Identity, KeyValueStorage, SyncPorts } from './ports';
 
 /** The version of the stored format. A release that changes the format must migrate what this one wrote. */
 const FORMAT = 'v1';
@@ -20,4 +20,26 @@ export async function householdsWithQueue(storage: KeyValueStorage, userId: stri
 export async function removeUnder(storage: KeyValueStorage, prefix: string): Promise<void> {
   const keys = await keysUnder(storage, prefix);
   if (keys.length > 0) await storage.multiRemove(keys);
+}
+
+export async function moveUnder(from: KeyValueStorage, to: KeyValueStorage, prefix: string): Promise<void> {
+  const keys = await keysUnder(from, prefix);
+  if (keys.length === 0) return;
+  const pairs = await from.multiGet(keys);
+  await removeUnder(to, prefix);
+  await to.multiSet(pairs.map(([key, text]) => [key, text ?? '']));
+  await from.multiRemove(keys);
+}
+
+export async function readJson<Value>(storage: KeyValueStorage, key: string): Promise<Value | undefined> {
+  const [pair] = await storage.multiGet([key]);
+  return pair?.[1] ? (JSON.parse(pair[1]) as Value) : undefined;
+}
+
+export async function removeWorkspace(
+  { storage, bulkStorage }: Pick<SyncPorts, 'storage' | 'bulkStorage'>,
+  identity: Identity,
+): Promise<void> {
+  await removeUnder(storage, workspacePrefix(identity));
+  if (bulkStorage) await removeUnder(bulkStorage, workspacePrefix(identity));
 }

@@ -1,57 +1,45 @@
-import { changedFields, type Gesture, type NotificationMessage, type WriteAnswer } from '@couples/domain';
+import {
+  changedFields,
+  CLOCK_TOLERANCE_MS,
+  type BatchAnswer,
+  type Gesture,
+  type LostStretch,
+  type NotificationMessage,
+} from '@couples/domain';
 import { createStore } from 'zustand/vanilla';
-import { Cache } from './cache';
+import { Cache } from './cache/cache';
+import type { Ending } from './catch-up';
 import { Editor, type Applied, type SubmitOptions } from './editor';
 import type { Glance } from './glance';
 import { LocalCopy } from './local-copy';
 import { Pacer } from './pacer';
 import type { Identity, SyncPorts } from './ports';
+import { Acknowledgements } from './queue/acknowledgements';
 import { Outbox } from './queue/outbox';
 import { QueueStorage } from './queue/queue-storage';
-import type { QueuedWrite, Refused } from './queue/queued-write';
+import type { QueuedWrite } from './queue/queued-write';
 import { Sender } from './queue/sender';
-import { Receiver, type Ending } from './receiver';
+import { Receiver } from './receiver';
+import { recordsLostIn } from './recovery/lost-records';
+import { Recovery } from './recovery/recovery';
 import { Refusals } from './refusals';
 import { Replica } from './replica';
-import { removeUnder, workspacePrefix } from './storage-keys';
+import { removeWorkspace, workspacePrefix } from './storage-keys';
+import { AT_START, type SyncState } from './sync-state';
 import { Timer } from './timer';
 import type { View } from './view';
 
-export type { Applied };
+export type { Applied, SyncState };
 
 const SAVE_DELAY_MS = 200;
 
-export interface SyncState {
-  /** Rises whenever the view may have changed. */
-  revision: number;
-  /** False until the first download has finished. */
-  isWhole: boolean;
-  canReceive: boolean;
-  canSend: boolean;
-  /** Why not, when the server is there and the reason is known. */
-  receiveProblem?: string;
-  sendProblem?: string;
-  /** False while storage is too full to hold the queue. */
-  canSave: boolean;
-  waiting: number;
-  refused: number;
-  ended?: Ending;
-}
-
 /** One user's copy of one household: shows writes at once, sends them, and follows the server. */
 export class Workspace {
-  readonly store = createStore<SyncState>(() => ({
-    revision: 0,
-    isWhole: false,
-    canReceive: true,
-    canSend: true,
-    canSave: true,
-    waiting: 0,
-    refused: 0,
-  }));
+  readonly store = createStore<SyncState>(() => AT_START);
   readonly view: View;
   readonly outbox: Outbox;
   readonly refusals: Refusals;
+  readonly recovery: Recovery;
 
   private readonly replica: Replica;
   private readonly cache: Cache;
@@ -59,11 +47,13 @@ export class Workspace {
   private readonly editor: Editor;
   private readonly sender: Sender;
   private readonly receiver: Receiver;
+  private readonly acknowledgements: Acknowledgements;
   private readonly saveTimer: Timer;
   private readonly pacer: Pacer;
   private readonly unheard: NotificationMessage[] = [];
   private notify: ((message: NotificationMessage) => void) | undefined;
-  private isStopped = false;
+  private isStopped = true;
+  private savedCount = 0;
 
   constructor(
     readonly identity: Identity,
@@ -72,14 +62,21 @@ export class Workspace {
     const prefix = workspacePrefix(identity);
     this.saveTimer = new Timer(ports.clock);
     this.pacer = new Pacer(ports.clock, () => this.copy.replay());
-    this.replica = new Replica((id) => {
+    this.acknowledgements = new Acknowledgements(ports, prefix, identity.householdId);
+    this.replica = new Replica((id, isNews) => {
       this.copy.noteChange(id);
-      this.cache.noteChange(id);
+      if (isNews) this.cache.noteChange(id);
     });
-    this.cache = new Cache(ports, prefix, this.replica);
+    this.cache = new Cache(ports, prefix, this.replica, {
+      onProgress: () => this.copy.replay(),
+      onLoaded: (isBehind) => {
+        this.absorb();
+        if (isBehind) this.reconnect();
+      },
+    });
     this.outbox = new Outbox(
       new QueueStorage(ports.storage, prefix, {
-        makeRoom: () => this.cache.drop(),
+        makeRoom: () => (ports.bulkStorage ? Promise.resolve() : this.cache.drop()),
         onSaved: (canSave) => this.report({ canSave }),
       }),
     );
@@ -90,32 +87,40 @@ export class Workspace {
       newId: () => this.newId(),
       onQueued: () => this.sender.nudge(),
     });
-    this.refusals = new Refusals(this.editor, this.copy, this.outbox);
+    this.refusals = new Refusals(this.editor, this.copy, this.outbox, () => this.now());
+    const { editor, copy, outbox, refusals } = this;
+    this.recovery = new Recovery(ports, prefix, { editor, copy, outbox, refusals });
     this.sender = new Sender(ports, identity.householdId, this.outbox, {
-      onAnswered: (entry, answer) => this.takeAnswer(entry, answer),
-      onRefused: (entry, refused) => this.takeRefusal(entry, refused),
+      onAnswered: (batch, answer) => this.takeAnswer(batch, answer),
       onReachability: (canSend, sendProblem) => this.report({ canSend, sendProblem }),
-      onSignedOut: () => this.end('signedOut'),
+      onTurnedAway: () => this.receiver.restart(),
     });
     this.receiver = new Receiver(ports, identity.householdId, this.replica, {
       onProgress: () => this.absorb(),
       onNotification: (message) => this.passOn(message),
-      onContact: (isInTouch) => this.sender.setInTouch(isInTouch),
-      onReachability: (canReceive, receiveProblem) => {
-        if (canReceive && !this.store.getState().canReceive) this.sender.nudge();
-        this.report({ canReceive, receiveProblem });
-      },
+      onContact: (isInTouch) => this.sender.setInTouch(isInTouch && !this.recovery.isHoldingQueue),
+      onReachability: (canReceive, receiveProblem) =>
+        this.report({ canReceive, receiveProblem, ...(canReceive && { stranded: undefined }) }),
+      startOver: (lost) => this.startOver(lost),
+      onClockOffset: (offset) => this.correctClock(offset),
+      onStranded: (stranded) => this.report({ stranded, canReceive: false }),
       onEnded: (ending) => this.end(ending),
     });
   }
 
-  /** Resolves once the stored copy shows, without waiting for the network. */
+  /** Resolves once the stored copy shows, without waiting for the network or for a long history. */
   async open(): Promise<void> {
-    await Promise.all([this.cache.load(), this.outbox.load()]);
-    for (const { id } of this.replica.records.own()) this.copy.noteChange(id);
-    this.editor.adoptQueue();
-    this.copy.replay();
+    await this.load();
+    this.isStopped = false;
+    this.recovery.noteChange();
     this.reconnect();
+  }
+
+  /** Shows all of the stored copy, and syncs nothing. */
+  async read(): Promise<void> {
+    await this.load();
+    await this.cache.finishLoading();
+    this.copy.replay();
   }
 
   /** For when the network has changed or the app has returned. */
@@ -185,18 +190,17 @@ export class Workspace {
     if (wasUnderWay) this.reconnect();
   }
 
-  save(): Promise<void> {
+  async save(): Promise<void> {
     this.saveTimer.clear();
-    return this.outbox.releaseAnswered(() => this.cache.save());
+    this.savedCount = this.replica.records.size;
+    await this.acknowledgements.add(await this.outbox.releaseAnswered(() => this.cache.save()));
   }
 
   /** Stops syncing and leaves the queue and cache for next time. */
   close(): Promise<void> {
     this.isStopped = true;
-    this.sender.stop();
-    this.receiver.stop();
-    this.pacer.stop();
-    return this.save();
+    for (const part of [this.sender, this.receiver, this.pacer, this.recovery]) part.stop();
+    return this.cache.finishLoading().then(() => this.save());
   }
 
   /** Stops, and keeps only the queue, for when the same user signs in again. */
@@ -208,7 +212,13 @@ export class Workspace {
   /** Stops, and removes the household from this phone. */
   async forget(): Promise<void> {
     await this.forgetRecords();
-    await removeUnder(this.ports.storage, workspacePrefix(this.identity));
+    await removeWorkspace(this.ports, this.identity);
+  }
+
+  private async load(): Promise<void> {
+    await Promise.all([this.outbox.load(), this.recovery.load(), this.cache.load()]);
+    this.editor.adoptQueue();
+    this.copy.replay();
   }
 
   private reconnect(): void {
@@ -217,16 +227,29 @@ export class Workspace {
     this.sender.restart();
   }
 
-  private takeAnswer(entry: QueuedWrite, { changes, refused = [] }: WriteAnswer): void {
+  private takeAnswer(batch: QueuedWrite[], { changes, results }: BatchAnswer): void {
     for (const change of changes) this.replica.apply(change);
-    this.outbox.markAnswered(entry.key);
-    this.refusals.takeParts(entry, refused);
+    this.refusals.take(batch, results);
     this.absorb();
   }
 
-  private takeRefusal(entry: QueuedWrite, refused: Refused): void {
-    this.refusals.take(entry, refused);
-    this.absorb();
+  private async startOver(lost: LostStretch | undefined): Promise<void> {
+    await this.cache.finishLoading();
+    const { feed } = this.replica;
+    const records = lost ? recordsLostIn(this.replica, lost) : [];
+    if (lost && records.length > 0) {
+      await this.recovery.begin({ cause: 'wentBack', until: lost.until, noticedAt: this.now(), records });
+    }
+    // A newer connection may have done this while the records were being stored.
+    if (this.replica.feed !== feed) return;
+    this.cache.startOver();
+    this.savedCount = 0;
+  }
+
+  private correctClock(offset: number): void {
+    const setBack = this.replica.clockOffset - offset;
+    this.replica.clockOffset = offset;
+    if (setBack > CLOCK_TOLERANCE_MS) this.editor.setClockBack(setBack);
   }
 
   private passOn(message: NotificationMessage): void {
@@ -243,14 +266,25 @@ export class Workspace {
   }
 
   private absorb(): void {
-    if (!this.saveTimer.isSet) this.saveTimer.set(SAVE_DELAY_MS, () => void this.save());
+    if (this.isStopped) return;
+    // Each save of a download rewrites nearly all of it, so it waits until there is twice as much.
+    const isWorthSaving = this.replica.feed.isWhole || this.replica.records.size >= 2 * this.savedCount;
+    if (isWorthSaving && !this.saveTimer.isSet) this.saveTimer.set(SAVE_DELAY_MS, () => void this.save());
     this.pacer.request(this.outbox.size);
+    this.recovery.noteChange();
   }
 
   private reportView(): void {
-    this.store.setState(({ revision }) => ({
+    const { feed, isLoading, hasCaughtUp, records } = this.replica;
+    const isWhole = feed.isWhole && !isLoading;
+    const total = feed.isWhole ? this.cache.count : feed.total;
+    this.store.setState(({ revision, hasSynced }) => ({
       revision: revision + 1,
-      isWhole: this.replica.isWhole,
+      ownEdits: this.editor.editCount,
+      hasCurrent: feed.hasCurrent,
+      isWhole,
+      hasSynced: hasSynced || (isWhole && hasCaughtUp),
+      progress: total && !isWhole ? Math.min(1, records.size / total) : undefined,
       waiting: this.outbox.size,
       refused: this.outbox.refusedCount,
     }));

@@ -10,6 +10,8 @@ jest.mock('../../src/services/api-client', () => ({
       now: Date.now(),
       generation: 'g',
       joinedAt: 0,
+      head: 0,
+      prunedUpTo: 0,
     };
     return call.path.includes('/changes') ? Promise.resolve({ kind: 'ok', body }) : new Promise(() => undefined);
   },

@@ -9,7 +9,7 @@ import { Client, signIn } from '../../../backend/test/support/client.ts';
 import { startTestServer } from '../../../backend/test/support/server.ts';
 import { POSTGRES_URL, queryPostgres, scratchStore } from '../../../backend/test/support/storage.ts';
 import { createApiClient } from '../../src/services/api-client';
-import { callFor } from '../../src/sync/queue/sender';
+import { callFor } from '../../src/sync/queue/calls';
 import { describeWrites } from '../../src/utils/write-wording';
 import { contentsOf } from './support/contents';
 import { MemoryStorage } from './support/memory-storage';
@@ -48,7 +48,7 @@ it.each(readdirSync(FIXTURES))('opens the database, cache and queue that release
     Object.assign(new Client(server.url, token, id), { householdId }),
   );
   for (const [index, member] of [a, b].entries()) {
-    const recorded: Change[] = members[index].changes;
+    const recorded: Change[] = members[index].changes.filter(({ fields }: Change) => !('deleted' in fields));
     expect(await member.changes()).toEqual(recorded.map((each) => ({ ...each, fields: upgraded(each, each.fields) })));
   }
   const fresh = await server.couple();

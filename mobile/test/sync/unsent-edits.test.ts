@@ -68,7 +68,9 @@ it('brings back a dismissed card', async () => {
 it('knows which waiting edits depend on one, and whether it may have been sent', async () => {
   const { a, wait } = await twoPhones();
   a.cut('hanging');
-  a.add('Job', 'Other');
+  a.add('Job');
+  await wait(100);
+  a.add('Other');
   a.addSteps('Job', 'Step');
   await wait(100);
   const [job, other] = a.workspace.outbox.pending();

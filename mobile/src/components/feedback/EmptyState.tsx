@@ -12,6 +12,8 @@ interface Props {
   icon: IconName;
   title: string;
   hint: string;
+  /** Whether what is missing could still be in the history, which loads last. */
+  needsHistory?: boolean;
   children?: ReactNode;
 }
 
@@ -22,10 +24,10 @@ const useStyles = themedStyles((colors) => ({
   bone: { height: SIZE.field, borderRadius: RADIUS.row, backgroundColor: colors.line },
 }));
 
-/** Until the first download has finished, nothing is known to be empty, so it shows skeleton rows. */
-export function EmptyState({ icon, title, hint, children }: Props): ReactNode {
+/** Until the records have loaded, nothing is known to be empty, so it shows skeleton rows. */
+export function EmptyState({ icon, title, hint, needsHistory = false, children }: Props): ReactNode {
   const styles = useStyles();
-  if (!useSyncState(({ isWhole }) => isWhole)) {
+  if (!useSyncState(({ isWhole, hasCurrent }) => (needsHistory ? isWhole : hasCurrent))) {
     return (
       <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
         {[1, 0.7, 0.4].map((opacity) => (

@@ -17,6 +17,7 @@ export function GoneScreen({ title, canBePrivate }: Props): ReactNode {
     <StackScreen title={title} footer={<Button label="Go back" onPress={() => navigation.goBack()} />}>
       <FormScroll>
         <EmptyState
+          needsHistory
           icon="trash-2"
           title={`This ${title.toLowerCase()} is gone`}
           hint={canBePrivate ? 'It was deleted, or made private.' : 'It was deleted.'}

@@ -1,11 +1,12 @@
 import { nameOf, rulesOf } from '@couples/domain';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useSyncState, useViewList, useWorkspace } from '../../hooks/useWorkspace';
+import { useRecoveryOffer, useSyncState, useViewList, useWorkspace } from '../../hooks/useWorkspace';
 import { DETAIL_SCREENS } from '../../navigation/routes';
 import { useIsOnline } from '../../services/connectivity';
 import type { View, WritableShown } from '../../sync/view';
 import type { SyncState } from '../../sync/workspace';
+import { describeOffer, STRANDINGS } from '../../utils/recovery-wording';
 import { counted } from '../../utils/wording';
 import { describeWrites, groupByRecord } from '../../utils/write-wording';
 import { Banner, type BannerMessage } from './Banner';
@@ -47,10 +48,15 @@ export function useConnectionMessage(): BannerMessage | undefined {
   const isOnline = useIsOnline();
   const text = useSyncState((state) => {
     if (!isOnline) return withWaiting('Offline', state);
-    if (problemOf(state)) return withWaiting('Not syncing', state);
+    if (problemOf(state) || state.stranded) return withWaiting('Not syncing', state);
     return state.canSend && state.canReceive ? undefined : withWaiting('Cannot reach the server', state);
   });
-  return text ? { icon: 'cloud-off', text, onPress: () => navigation.navigate('SyncStatus') } : undefined;
+  const loading = useSyncState(({ progress }) =>
+    progress === undefined ? undefined : `Loading history · ${Math.floor(progress * 10) * 10}%`,
+  );
+  const onPress = (): void => navigation.navigate('SyncStatus');
+  if (text) return { icon: 'cloud-off', text, onPress };
+  return loading ? { icon: 'download-cloud', text: loading, onPress } : undefined;
 }
 
 /** What the user has to see to, most urgent first. */
@@ -61,6 +67,8 @@ export function SyncBanner(): ReactNode {
     state.canSave ? undefined : withWaiting('Storage is full: keep the app open', state),
   );
   const problem = useSyncState(problemOf);
+  const stranded = useSyncState((state) => state.stranded);
+  const offer = useRecoveryOffer();
   const keptText = useKeptTextMessage();
   const refusal = useSyncState(() => {
     const cards = groupByRecord(outbox.refusals());
@@ -73,6 +81,12 @@ export function SyncBanner(): ReactNode {
   const onPress = (): void => navigation.navigate('SyncStatus');
   const messages: BannerMessage[] = [];
   if (storage) messages.push({ icon: 'hard-drive', text: storage, onPress });
+  if (stranded) {
+    const text = `${STRANDINGS[stranded]} This phone keeps its copy.`;
+    messages.push({ icon: 'server', text, onPress: () => navigation.navigate('Stranded') });
+  }
+  if (offer)
+    messages.push({ icon: 'rotate-ccw', text: describeOffer(offer), onPress: () => navigation.navigate('Recovery') });
   if (problem) messages.push({ icon: 'server', text: problem, onPress });
   if (refusal) messages.push({ icon: 'alert-triangle', text: refusal, onPress });
   if (keptText) messages.push(keptText);

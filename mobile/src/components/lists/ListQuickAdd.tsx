@@ -24,11 +24,11 @@ interface Props {
 export function ListQuickAdd({ kind, label, add, reveal }: Props): ReactNode {
   const workspace = useWorkspace();
   const { chosen: list, choose } = useLists(kind);
-  const isWhole = useSyncState((state) => state.isWhole);
+  const hasCurrent = useSyncState((state) => state.hasCurrent);
   const hasText = useDrafts((drafts) => textOf(drafts[kind]) !== '');
 
   // The list on show becomes the choice, so that one which arrives or returns later cannot take its place.
-  const shownId = isWhole ? list?.id : undefined;
+  const shownId = hasCurrent ? list?.id : undefined;
   useEffect(() => {
     if (!shownId) return;
     // Text from release 0.1.0 may have no list yet, and takes this one.

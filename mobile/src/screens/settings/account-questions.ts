@@ -25,7 +25,12 @@ function ask(title: string, sentences: string[], action: string, act: () => Prom
 }
 
 export function askToSignOut(): void {
-  ask('Sign out?', [unsentWarning() || 'Your data stays on the server, and leaves this phone.'], 'Sign out', signOut);
+  const { workspace } = useSession.getState();
+  const hasOnlyCopy = workspace?.store.getState().stranded ?? workspace?.recovery.store.getState().offer;
+  const sentences = hasOnlyCopy
+    ? ['This phone has data that the server has lost. Signing out erases it.', unsentWarning()]
+    : [unsentWarning() || 'Your data stays on the server, and leaves this phone.'];
+  ask('Sign out?', sentences, 'Sign out', signOut);
 }
 
 export function askToLeave(householdId: string): void {

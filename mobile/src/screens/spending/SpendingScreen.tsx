@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { Label } from '../../components/basics/Label';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { UnfinishedNote } from '../../components/feedback/UnfinishedNote';
 import { Segments } from '../../components/forms/Segments';
 import { Card, ListCard } from '../../components/layout/Card';
 import { TabScreen } from '../../components/layout/Screen';
@@ -39,6 +40,7 @@ export function SpendingScreen(): ReactNode {
         <View accessible testID="month-summary">
           <Label kind="meta">Spent this month</Label>
           <Label kind="display">{formatTotals(totals)}</Label>
+          <UnfinishedNote />
           {topVenue && <Label kind="meta">{`Top venue: ${topVenue.name}, ${formatTotals(topVenue.totals)}`}</Label>}
         </View>
       </Card>
@@ -74,6 +76,7 @@ export function SpendingScreen(): ReactNode {
         ListFooterComponent={venues.some(({ isListed }) => isListed) ? <OsmCredit /> : null}
         ListEmptyComponent={
           <EmptyState
+            needsHistory
             icon="map-pin"
             title={checkIns.length > 0 ? 'No check-ins lately' : 'No check-ins yet'}
             hint="At the till, tap Check in, pick the shop and enter what you spent. It will show on a map here."

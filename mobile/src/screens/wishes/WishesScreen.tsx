@@ -7,6 +7,7 @@ import { Button } from '../../components/basics/Button';
 import { Label } from '../../components/basics/Label';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SyncMarks } from '../../components/feedback/SyncMarks';
+import { UnfinishedNote } from '../../components/feedback/UnfinishedNote';
 import { Segments } from '../../components/forms/Segments';
 import { Card, ListCard } from '../../components/layout/Card';
 import { TabScreen } from '../../components/layout/Screen';
@@ -96,6 +97,7 @@ export function WishesScreen(): ReactNode {
         ListHeaderComponent={
           <View style={[layout.stack, layout.listRow]}>
             <Balances />
+            <UnfinishedNote />
             <Segments
               label="Whose wishes"
               options={{ mine: 'My wishes', theirs: "Partner's wishes" }}
@@ -104,7 +106,7 @@ export function WishesScreen(): ReactNode {
             />
           </View>
         }
-        ListEmptyComponent={<EmptyState icon="gift" {...EMPTY[whose]} />}
+        ListEmptyComponent={<EmptyState needsHistory icon="gift" {...EMPTY[whose]} />}
       />
     </TabScreen>
   );

@@ -34,7 +34,7 @@ export function foldMoves(moves: readonly QueuedWrite[], record: Stored): Map<Qu
   let patched = {};
   for (const entry of moves) {
     const { write } = entry;
-    if (write.op === 'create') {
+    if (write.op === 'create' || write.op === 'putBack') {
       replacements.set(entry, { ...entry, write: { ...write, fields: { ...write.fields, ...place } } });
       continue;
     }

@@ -1,9 +1,11 @@
-import { changedFields } from '@couples/domain';
+import { LIMITS } from '@couples/domain';
 import type { QueueStorage } from './queue-storage';
 import type { QueuedWrite } from './queued-write';
 
 /** The least that a turn can safely differ from the next, at the size of today's instants. */
 const TURN_STEP = 1 / 1024;
+/** Well under the server's limit, even if every character takes three bytes. */
+const BATCH_CHARACTERS = (LIMITS.batchKilobytes * 1024) / 4;
 
 function byTurn(a: QueuedWrite, b: QueuedWrite): number {
   return a.turn - b.turn;
@@ -17,7 +19,7 @@ export class Outbox {
   private readonly refused = new Map<string, QueuedWrite>();
   /** Answered, but kept in storage until the cache holds the answer. */
   private readonly answered = new Set<string>();
-  private highest = 0;
+  private highest = { turn: 0, editedAt: 0 };
 
   constructor(private readonly storage: QueueStorage) {}
 
@@ -33,9 +35,14 @@ export class Outbox {
     return this.waiting.values().next().value;
   }
 
-  /** No waiting write has a later time or turn than this. */
-  get latest(): number {
-    return this.waiting.size > 0 ? this.highest : 0;
+  /** No stored write has a later turn than this, and no waiting write a later time. */
+  get latest(): { turn: number; editedAt: number } {
+    const { turn, editedAt } = this.highest;
+    return { turn: this.size + this.answered.size > 0 ? turn : 0, editedAt: this.size > 0 ? editedAt : 0 };
+  }
+
+  has(key: string): boolean {
+    return this.waiting.has(key);
   }
 
   pending(): QueuedWrite[] {
@@ -77,15 +84,17 @@ export class Outbox {
     this.storage.setTogether(changes);
   }
 
-  /** The write to send next. From now on it may have been sent, and storage says so before it is. */
-  async takeHead(): Promise<QueuedWrite | undefined> {
-    if (this.head?.unsent && (await this.hasChangedInStorage(this.head))) await this.load();
-    if (!this.head?.unsent) return this.head;
-    const { unsent: _unsent, ...entry } = this.head;
-    this.waiting.set(entry.key, entry);
-    this.storage.set(entry.key, entry);
+  /** The writes to send next. From now on they may have been sent, and storage says so before they are. */
+  async takeBatch(): Promise<QueuedWrite[]> {
+    if (this.head?.unsent && (await this.storage.hasChanged(this.nextBatch()))) await this.load();
+    if (!this.head?.unsent) return this.nextBatch();
+    const batch = this.nextBatch().map(({ unsent: _unsent, ...entry }) => entry);
+    for (const entry of batch) {
+      this.waiting.set(entry.key, entry);
+      this.storage.set(entry.key, entry);
+    }
     await this.storage.flush();
-    return entry;
+    return batch;
   }
 
   markAnswered(key: string): void {
@@ -93,12 +102,13 @@ export class Outbox {
     this.answered.add(key);
   }
 
-  /** Dequeues the answered writes in storage too, once `saveAnswers` has made that safe. */
-  async releaseAnswered(saveAnswers: () => Promise<void>): Promise<void> {
+  /** Dequeues the answered writes in storage too, once `saveAnswers` has made that safe. Returns their keys. */
+  async releaseAnswered(saveAnswers: () => Promise<void>): Promise<string[]> {
     const keys = [...this.answered];
     await saveAnswers();
     for (const key of keys) this.discard(key);
     await this.storage.flush();
+    return keys;
   }
 
   markRefused(entry: QueuedWrite): void {
@@ -113,14 +123,22 @@ export class Outbox {
   }
 
   private append(entry: QueuedWrite): void {
-    this.highest = Math.max(this.latest, Math.ceil(entry.turn), entry.write.editedAt);
+    const { turn, editedAt } = this.latest;
+    this.highest = { turn: Math.max(turn, entry.turn), editedAt: Math.max(editedAt, entry.write.editedAt) };
     this.waiting.set(entry.key, entry);
   }
 
-  private async hasChangedInStorage(entry: QueuedWrite): Promise<boolean> {
-    const stored = await this.storage.current(entry.key);
-    if (stored === entry) return false;
-    return !stored || changedFields(stored, JSON.parse(JSON.stringify(entry)) as object).length > 0;
+  /** Writes that are being sent again take no new ones along. */
+  private nextBatch(): QueuedWrite[] {
+    const batch: QueuedWrite[] = [];
+    let characters = 0;
+    for (const entry of this.waiting.values()) {
+      characters += JSON.stringify(entry.write).length;
+      const isFull = batch.length === LIMITS.writesPerBatch || (batch.length > 0 && characters > BATCH_CHARACTERS);
+      if (isFull || entry.unsent !== this.head?.unsent) break;
+      batch.push(entry);
+    }
+    return batch;
   }
 }
 

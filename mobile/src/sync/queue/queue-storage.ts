@@ -1,5 +1,6 @@
+import { changedFields } from '@couples/domain';
 import type { KeyValueStorage } from '../ports';
-import { keysUnder } from '../storage-keys';
+import { keysUnder, readJson } from '../storage-keys';
 import { parseEntry, type QueuedWrite } from './queued-write';
 
 /** Texts by their write's key. Null removes. */
@@ -32,8 +33,8 @@ export class QueueStorage {
   /** Hands over all that is stored or about to be, and how many entries could not be read. */
   load(take: (entries: QueuedWrite[], unreadable: number) => void): Promise<void> {
     return this.inTurn(async () => {
-      const journal = await this.read(this.journalKey);
-      if (journal) await this.finishJournal(JSON.parse(journal) as Batch);
+      const journal = await readJson<Batch>(this.storage, this.journalKey);
+      if (journal) await this.finishJournal(journal);
       const pairs = await this.storage.multiGet(await keysUnder(this.storage, this.prefix));
       const parsed = pairs.flatMap(([, text]) => (text === null ? [] : [parseEntry(text)]));
       const readable = parsed.filter((entry) => entry !== undefined);
@@ -45,10 +46,15 @@ export class QueueStorage {
     });
   }
 
-  /** The entry as storage has it now, which another tab may have changed. */
-  async current(key: string): Promise<QueuedWrite | undefined> {
-    if (this.unsaved.has(key)) return this.unsaved.get(key) ?? undefined;
-    return parseEntry((await this.read(this.prefix + key).catch(() => null)) ?? '');
+  /** Whether another tab has changed or removed any of these since this one read or wrote them. */
+  async hasChanged(entries: readonly QueuedWrite[]): Promise<boolean> {
+    const saved = entries.filter(({ key }) => !this.unsaved.has(key));
+    if (saved.length === 0) return false;
+    const texts = new Map(await this.storage.multiGet(saved.map(({ key }) => this.prefix + key)).catch(() => []));
+    return saved.some((entry) => {
+      const stored = parseEntry(texts.get(this.prefix + entry.key) ?? '');
+      return !stored || changedFields(stored, JSON.parse(JSON.stringify(entry)) as object).length > 0;
+    });
   }
 
   set(key: string, entry: QueuedWrite | null): void {
@@ -101,11 +107,6 @@ export class QueueStorage {
     const removed = batch.flatMap(([key, text]) => (text ? [] : [this.prefix + key]));
     if (pairs.length > 0) await this.storage.multiSet(pairs);
     if (removed.length > 0) await this.storage.multiRemove(removed);
-  }
-
-  private async read(key: string): Promise<string | null> {
-    const [pair] = await this.storage.multiGet([key]);
-    return pair?.[1] ?? null;
   }
 
   private inTurn(work: () => Promise<void>): Promise<void> {

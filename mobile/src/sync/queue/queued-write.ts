@@ -29,6 +29,7 @@ export interface QueuedWrite {
   /** Once refused, it is no longer sent, and is kept until the user has dealt with it. */
   refusal?: string;
   reason?: RefusalReason;
+  refusedAt?: number;
 }
 
 export type Refused = Omit<RefusedPart, 'id'>;
@@ -39,7 +40,7 @@ const common = z.looseObject({ entity: z.enum(WRITABLE_ENTITIES), editedAt: z.nu
 
 const storedWrite = z
   .discriminatedUnion('op', [
-    common.extend({ op: z.literal(['create', 'patch']), id: z.string(), fields }),
+    common.extend({ op: z.literal(['create', 'patch', 'putBack']), id: z.string(), fields }),
     common.extend({ op: z.literal('patchMany'), ids, fields }),
     common.extend({ op: z.literal('command'), ids, name: z.string() }),
     common.extend({ op: z.literal('takeBack'), ids, of: z.string() }),
@@ -75,6 +76,7 @@ export function losesNothing(write: Write, { status, reason }: Refused): boolean
   if (reason || (status !== 404 && status !== 409)) return false;
   if (write.op === 'command') return commandsOf(write.entity)[write.name]?.isSlight?.(write.args) ?? false;
   if (write.op === 'create' || write.op === 'takeBack') return false;
-  if (write.fields.deleted) return status === 404;
+  // A copy of something that is now another's private record must not be kept.
+  if (write.fields.deleted || write.op === 'putBack') return status === 404;
   return Object.entries(fieldsSetBy(write)).every(([name, value]) => rulesOf(write.entity).isSlight?.(name, value));
 }

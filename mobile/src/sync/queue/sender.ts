@@ -1,41 +1,25 @@
-import { commandsOf, ENTITY_RULES, type RefusalStatus, type WriteAnswer } from '@couples/domain';
-import type { ApiCall, Reply } from '../../services/api-client';
+import { NOT_A_MEMBER, type BatchAnswer, type RefusalStatus, type WriteAnswer } from '@couples/domain';
+import type { Reply } from '../../services/api-client';
 import type { SyncPorts } from '../ports';
 import { backoffMs, Timer } from '../timer';
+import { callFor } from './calls';
 import type { Outbox } from './outbox';
-import type { QueuedWrite, Refused } from './queued-write';
+import type { QueuedWrite } from './queued-write';
 
 const FINAL_REFUSALS = [400, 403, 404, 409, 413];
 /** How long a write can go unanswered before the user is told. */
 const PATIENCE_MS = 5000;
 
-export function callFor(householdId: string, { key, write }: Pick<QueuedWrite, 'key' | 'write'>): ApiCall {
-  const collection = `/households/${householdId}/${ENTITY_RULES[write.entity].collection}`;
-  const call = (method: ApiCall['method'], path: string, body: object): ApiCall => ({
-    method,
-    path: collection + path,
-    body: { ...body, editedAt: write.editedAt, base: write.base, private: write.private },
-    idempotencyKey: key,
-  });
-  if (write.op === 'create') return call('POST', '', { id: write.id, fields: write.fields });
-  if (write.op === 'patch') return call('PATCH', `/${write.id}`, { fields: write.fields });
-  if (write.op === 'patchMany') return call('PATCH', '', { ids: write.ids, fields: write.fields });
-  if (write.op === 'takeBack') return call('POST', '/take-back', { ids: write.ids, of: write.of });
-  const { entity, name, ids, args } = write;
-  if (commandsOf(entity)[name]?.actsOn === 'one') return call('POST', `/${ids[0]}/${name}`, { args });
-  return call('POST', `/${name}`, { ids, args });
-}
-
 interface SenderEvents {
-  onAnswered(entry: QueuedWrite, answer: WriteAnswer): void;
-  onRefused(entry: QueuedWrite, refused: Refused): void;
+  onAnswered(batch: QueuedWrite[], answer: BatchAnswer): void;
   /** `problem` is the reason, when the server is there and has given one. */
   onReachability(isReachable: boolean, problem?: string): void;
-  onSignedOut(): void;
+  /** The server does not know the session or the membership. */
+  onTurnedAway(): void;
 }
 
 /**
- * Sends the queue in order, one write at a time. A write leaves for the first time only while the server is known
+ * Sends the queue in order, one request at a time. A write leaves for the first time only while the server is known
  * to be answering, since one that has surely not left can still be made private or withdrawn.
  */
 export class Sender {
@@ -45,6 +29,8 @@ export class Sender {
   private attempt: object | undefined;
   private failures = 0;
   private isInTouch = false;
+  /** The last request failed, and nothing has been heard since. */
+  private hasJustFailed = false;
   private isStopped = false;
 
   constructor(
@@ -69,8 +55,10 @@ export class Sender {
   }
 
   setInTouch(isInTouch: boolean): void {
+    const isNews = !this.isInTouch || this.outbox.head?.unsent;
     this.isInTouch = isInTouch;
-    if (isInTouch && this.outbox.head?.unsent) this.nudge();
+    this.hasJustFailed = false;
+    if (isInTouch && isNews) this.nudge();
   }
 
   stop(): void {
@@ -88,26 +76,31 @@ export class Sender {
     if (this.failures === 0 && !this.patience.isSet) {
       this.patience.set(PATIENCE_MS, () => this.events.onReachability(false));
     }
-    if (this.outbox.head.unsent && !this.isInTouch) return;
+    if (!this.isInTouch || (this.outbox.head.unsent && this.hasJustFailed)) return;
 
     const attempt = {};
     this.attempt = attempt;
-    const entry = await this.outbox.takeHead();
+    const batch = await this.outbox.takeBatch();
     if (this.attempt !== attempt) return;
-    if (!entry) return this.restart();
-    const reply = await this.ports.api<WriteAnswer>(callFor(this.householdId, entry));
+    if (batch.length === 0) return this.restart();
+    const reply = await this.ports.api<WriteAnswer | BatchAnswer>(callFor(this.householdId, ...batch));
     if (this.attempt !== attempt) return;
     this.attempt = undefined;
-    this.take(entry, reply);
+    this.take(batch, reply);
   }
 
-  private take(entry: QueuedWrite, reply: Reply<WriteAnswer>): void {
+  private take(batch: QueuedWrite[], reply: Reply<WriteAnswer | BatchAnswer>): void {
     if (reply.kind === 'unreachable') return this.retryLater(reply.problem);
-    if (reply.kind === 'ok') this.events.onAnswered(entry, reply.body);
-    else if (reply.status === 401) return this.events.onSignedOut();
-    else if (!FINAL_REFUSALS.includes(reply.status)) return this.retryLater(reply.message);
-    else this.events.onRefused(entry, { ...reply, status: reply.status as RefusalStatus });
-    this.isInTouch = true;
+    if (reply.kind === 'ok') {
+      const { body } = reply;
+      this.events.onAnswered(batch, 'results' in body ? body : { changes: body.changes, results: [body] });
+    } else if (reply.status === 401 || reply.message === NOT_A_MEMBER) {
+      this.retryLater(undefined);
+      return this.events.onTurnedAway();
+    } else if (batch.length === 1 && FINAL_REFUSALS.includes(reply.status)) {
+      this.events.onAnswered(batch, { changes: [], results: [{ ...reply, status: reply.status as RefusalStatus }] });
+    } else return this.retryLater(reply.message);
+    this.hasJustFailed = false;
     this.noteProgress();
     this.nudge();
   }
@@ -119,7 +112,7 @@ export class Sender {
   }
 
   private retryLater(problem: string | undefined): void {
-    this.isInTouch = false;
+    this.hasJustFailed = true;
     this.failures += 1;
     this.patience.clear();
     this.events.onReachability(false, problem);

@@ -1,4 +1,4 @@
-import { holderOf, idsNamedBy, isWritable, type RecordSource, type Stored } from '@couples/domain';
+import { holderOf, idsNamedBy, isWritable, type EntityName, type RecordSource } from '@couples/domain';
 import type { Overlay } from '../overlay';
 import { foldMoves, movesByRecord, withReplacements } from './fold-moves';
 import { narrowed, type QueuedWrite } from './queued-write';
@@ -29,7 +29,7 @@ export function withdrawal(
   end: RecordSource,
 ): Withdrawal {
   const made = madeAndDeleted(unsent, end);
-  const isInMade = (record: Pick<Stored, 'entity' | 'fields'>): boolean => made.has(holderOf(record) ?? '');
+  const isInMade = (record: { entity: EntityName; fields: object }): boolean => made.has(holderOf(record) ?? '');
   const named = [...new Set(unsent.flatMap(({ write }) => idsNamedBy(write)))].map((id) => end.get(id));
   // These were moved into something that will now never exist, so they are deleted where the server has them.
   const strays = named.filter(isWritable).filter((record) => !made.has(record.id) && isInMade(record));
@@ -38,7 +38,7 @@ export function withdrawal(
   const replacements = new Map<QueuedWrite, QueuedWrite | undefined>();
   for (const [id, moves] of movesByRecord(unsent, start)) {
     const record = end.get(id);
-    const passesThrough = moves.some(({ write }) => 'fields' in write && isInMade(write as unknown as Stored));
+    const passesThrough = moves.some(({ write }) => 'fields' in write && isInMade(write));
     if (!record || gone.has(id) || !passesThrough) continue;
     for (const [old, fresh] of foldMoves(moves, record)) replacements.set(old, fresh);
   }

@@ -20,6 +20,7 @@ const realHttp = axios.getAdapter('http');
 export class Network {
   /** A number is the status of a page that something else answers every request with. An object is the whole answer. */
   readonly conditions = new Map<Client, 'offline' | 'hanging' | 'losingReplies' | number | Partial<AxiosResponse>>();
+  readonly writePaths: string[] = [];
   private readonly sockets = new Set<WebSocket>();
 
   constructor(
@@ -32,6 +33,7 @@ export class Network {
     return (config) =>
       new Promise((resolve, reject) => {
         this.taps.left(client, config);
+        if (config.method !== 'get') this.writePaths.push(config.url!);
         const impostor = (status: number) => ({
           status,
           data: '<html>Log in to the Wi-Fi</html>',

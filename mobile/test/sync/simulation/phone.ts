@@ -63,7 +63,11 @@ export class SimulatedPhone {
       if (!isAlive) return NEVER;
     };
 
-    const api = createApiClient(client.url, client.token, network.adapterFor(client, world.pick([2, 5, 1000])!));
+    const api = createApiClient(
+      client.url,
+      client.token,
+      network.adapterFor(client, world.isFaulty ? world.pick([2, 5, 1000])! : 1000),
+    );
     const workspace = new Workspace(this.identity, {
       storage,
       api: (call) => (isAlive ? api(call).then((reply) => (isAlive ? reply : NEVER)) : NEVER) as never,

@@ -5,8 +5,8 @@ const TEXT_OR_ID = /text-\d+|[\da-f]{8}-[\da-f-]{27}/g;
 
 /** Watches the server's commits and output, and keeps its own account of who may know what. */
 export class Referee {
-  /** The key of the write that the server is working on. */
-  currentKey: string | undefined;
+  /** The key that the request under way had as it left its phone. */
+  strippedKey: string | undefined;
   readonly faults: string[] = [];
   readonly committedKeys = new Set<string>();
   private readonly records = new Map<string, Stored>();
@@ -17,8 +17,7 @@ export class Referee {
     for (const word of text.match(TEXT_OR_ID) ?? []) this.known.get(userId)?.add(word);
   }
 
-  noteCommit({ edits }: Commit) {
-    const key = this.currentKey;
+  noteCommit({ edits, key = this.strippedKey }: Commit) {
     if (key && this.committedKeys.has(key)) this.faults.push(`${key} took effect more than once`);
     if (key) this.committedKeys.add(key);
     for (const { after } of edits) this.records.set(after.id, after);
@@ -34,7 +33,7 @@ export class Referee {
   }
 
   noteSent(userId: string, text: string) {
-    const words = text.replace(/"generation":"[^"]*"/, '').match(TEXT_OR_ID) ?? [];
+    const words = text.replace(/"(generation|installation)":"[^"]*"/g, '').match(TEXT_OR_ID) ?? [];
     const leaked = words.find((word) => !this.known.get(userId)?.has(word));
     if (leaked) this.faults.push(`${leaked} is private and reached another member`);
   }

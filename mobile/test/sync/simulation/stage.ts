@@ -40,12 +40,12 @@ export function setStage(server: TestServer, seed: number, sabotage?: Sabotage) 
       intent.noteSent(client.id, text);
     },
     async request(config, send) {
-      referee.currentKey = config.headers['Idempotency-Key'];
+      referee.strippedKey = config.headers['Idempotency-Key'];
       sabotage?.(config);
       const response = await send();
       assert.ok(response.status < 500, `the server failed on ${config.data}`);
       trace('server', config.method, config.url, config.data, response.status, response.data);
-      referee.currentKey = undefined;
+      referee.strippedKey = undefined;
       return response;
     },
   });

@@ -38,14 +38,14 @@ export async function replayed(storage: KeyValueStorage) {
     answer,
     emit: (...messages: ServerMessage[]) => messages.forEach((each) => socket.onMessage(each)),
     subscribed: () => socket.onMessage({ type: 'subscribed' }),
-    page: (changes: Change[], more = false) =>
-      answer('/changes', {
-        changes,
-        more,
-        cursor: changes.at(-1)?.updatedAt ?? 0,
-        now: Date.now(),
-        generation: 'g',
-        joinedAt: 0,
-      } satisfies ChangesPage),
+    async page(changes: Change[], more = false) {
+      if (calls.at(-1)!.path.includes('/current')) await answer('/current', pageOf([], false));
+      await answer('/changes', pageOf(changes, more));
+    },
   };
+}
+
+export function pageOf(changes: Change[], more: boolean): ChangesPage {
+  const facts = { now: Date.now(), generation: 'g', installation: 'i', joinedAt: 0, head: 0, prunedUpTo: 0 };
+  return { ...facts, changes, more, cursor: changes.at(-1)?.updatedAt ?? 0 };
 }

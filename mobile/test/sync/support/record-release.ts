@@ -12,7 +12,7 @@ import { startPostgres } from '../../../../scripts/postgres.js';
 import { addTasks } from '../../../src/screens/tasks/task-edits';
 import { createApiClient } from '../../../src/services/api-client';
 import { deleteRecords } from '../../../src/sync/edits';
-import { callFor } from '../../../src/sync/queue/sender';
+import { callFor } from '../../../src/sync/queue/calls';
 import { Workspace } from '../../../src/sync/workspace';
 import { contentsOf, tasksOf } from './contents';
 import { MemoryStorage } from './memory-storage';
