@@ -18,7 +18,7 @@ export const LIMITS = {
   listsPerHousehold: 200,
   subtasksPerTask: 200,
   repeatEvery: 999,
-  linesPerPaste: 500,
+  linesPerPaste: 5000,
   idsPerWrite: 500,
   writesPerBatch: 500,
   batchKilobytes: 1024,

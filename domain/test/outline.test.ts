@@ -55,7 +55,7 @@ it('names each line that is too long by its number in the paste', () => {
   );
 });
 
-it('takes 500 lines and no more', () => {
-  expect(() => checkPasteLength(readOutline('a\n'.repeat(500)))).not.toThrow();
-  expect(() => checkPasteLength(readOutline('a\n'.repeat(501)))).toThrow('at most 500 lines, and this has 501');
+it('takes 5000 lines and no more', () => {
+  expect(() => checkPasteLength(readOutline('a\n'.repeat(5000)))).not.toThrow();
+  expect(() => checkPasteLength(readOutline('a\n'.repeat(5001)))).toThrow('at most 5000 lines, and this has 5001');
 });
