@@ -3,7 +3,7 @@ import { LIMITS, TEXT_LIMITS } from './limits.ts';
 import { MAX_ORDER } from './lists/ordering.ts';
 import { Refusal } from './refusal.ts';
 
-const LAST_INSTANT = Date.UTC(9999, 11, 31);
+export const LAST_INSTANT = Date.UTC(9999, 11, 31);
 const CLOCK_TIME = z.regexes.time({ precision: -1 });
 
 const LINE_BREAKS = /[\n\v\f\r\u0085\u2028\u2029]+/g;

@@ -19,6 +19,8 @@ export const LIMITS = {
   subtasksPerTask: 200,
   repeatEvery: 999,
   linesPerPaste: 5000,
+  /** How far back a round can be, and still pass a new rule or a stop on to the open one. */
+  roundsBehind: 100,
   idsPerWrite: 500,
   writesPerBatch: 500,
   batchKilobytes: 1024,

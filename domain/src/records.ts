@@ -17,6 +17,12 @@ export interface KeptText {
   keptAt: number;
 }
 
+/** A date with a time on the clock, or with null for all day. */
+export interface Plan {
+  date: string;
+  time: string | null;
+}
+
 /** The entities that only the server writes. */
 interface ServerFields {
   household: { name: string; memberIds: string[]; inviteCode: string; inviteExpiresAt: number; createdAt: number };
@@ -40,6 +46,17 @@ interface WritableFields {
     reminder: Reminder;
     repeat: Repeat | null;
     takeTurns: boolean;
+    /** What the rounds of one chore, and the steps copied into them, have in common. No record has this id. */
+    choreId: string | null;
+    /**
+     * For a round, its place in the schedule, wherever it has been moved. For a dated step of one, the date that the
+     * round had when the step got its own, and the step's time, even on a day whose clocks skip it.
+     */
+    plan: Plan | null;
+    /** Set while a round has a next one: that one's fingerprint as it was made. */
+    nextRound: string | null;
+    /** The round before a withdrawn one. No live record has this field. */
+    withdrawnFrom?: string;
     status: 'open' | 'done';
     doneBy: string | null;
     doneAt: number | null;
@@ -135,8 +152,11 @@ export interface Stored<E extends EntityName = EntityName> {
   stamps: Readonly<Record<string, number>>;
   /** In order of arrival. It never leaves the server, so a phone has only that of its own queue. */
   history: readonly HistoryEntry[];
-  /** `cascaded` went with its list or parent and returns with it; `purged` has lost its fields for good. */
-  state: 'live' | 'deleted' | 'cascaded' | 'purged';
+  /**
+   * `cascaded` went with its list or parent and returns with it. `withdrawn` was made by a rule and taken away by it,
+   * so nobody deleted it. `purged` has lost its fields for good.
+   */
+  state: 'live' | 'deleted' | 'cascaded' | 'withdrawn' | 'purged';
   privateTo: string | null;
 }
 

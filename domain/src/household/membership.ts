@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.ts';
 import type { Fields, Stored } from '../records.ts';
 import { Refusal } from '../refusal.ts';
-import { releaseLeaver } from '../tasks/task-rules.ts';
+import { releaseLeaver } from '../tasks/assignees.ts';
 import { DAY_MS } from '../time/dates.ts';
 import { reopenIfClaimerLeft } from '../wishes/wish-rules.ts';
 import type { Draft } from '../write/draft.ts';

@@ -5,6 +5,9 @@ import type { RecordEdit } from '../write/draft.ts';
 function kindOf(before: Stored | undefined, after: Stored): NoticeKind | undefined {
   if (isEntity(after, 'shoppingItem')) return before ? undefined : 'itemAdded';
   if (isEntity(after, 'task')) {
+    // A chore's new round comes with its people, which is news only when they take turns.
+    const isCopied = after.fields.choreId !== null && before?.state !== 'live';
+    if (after.state !== 'live' || (isCopied && !after.fields.takeTurns)) return;
     const oldAssignee = isEntity(before, 'task') ? before.fields.assigneeId : null;
     return after.fields.assigneeId !== null && after.fields.assigneeId !== oldAssignee ? 'taskAssigned' : undefined;
   }

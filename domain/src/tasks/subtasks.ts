@@ -45,9 +45,11 @@ export function statusFromSubtasks(subtasks: readonly Completion[]): Completion 
   if (subtasks.some(({ status }) => status === 'open')) return { status: 'open', doneBy: null, doneAt: null };
   const last = finishedLast(subtasks);
   // Sorted so that two people finishing in one millisecond give the same answer everywhere.
+  const finishers = last.map(({ doneBy }) => doneBy).sort();
   return {
     status: 'done',
-    doneBy: last.map(({ doneBy }) => doneBy).sort()[0] ?? null,
+    // A round with a skipped step among its last was skipped.
+    doneBy: finishers.includes(null) ? null : (finishers[0] ?? null),
     doneAt: last[0]?.doneAt ?? null,
   };
 }

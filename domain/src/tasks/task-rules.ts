@@ -9,8 +9,8 @@ import {
   requiredText,
 } from '../field-schemas.ts';
 import { isActiveMember } from '../household/members.ts';
-import { LIMITS, TEXT_LIMITS } from '../limits.ts';
-import { audienceOf, followList, requireContainer, requireList } from '../lists/placement.ts';
+import { TEXT_LIMITS } from '../limits.ts';
+import { followList, requireContainer, requireList } from '../lists/placement.ts';
 import { changedFields, isEntity, type Stored } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 import { DAY_MS } from '../time/dates.ts';
@@ -18,18 +18,24 @@ import { repeatSchema } from '../time/repeat.ts';
 import type { Draft } from '../write/draft.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
 import { unseenChangeOf } from '../write/history.ts';
+import { checkAssignee, releaseLeaver } from './assignees.ts';
+import { choreCommands } from './chores/chore-commands.ts';
+import { redirectLateWrite } from './chores/late-writes.ts';
+import { isSkipped, RULE_FIELDS } from './chores/next-round.ts';
+import { copiedChoreFields, putBackInChore } from './chores/put-back.ts';
+import { choreFieldsOf } from './chores/settle-chore.ts';
+import { rollUpLater } from './roll-up.ts';
 import { progressOf, statusFromSubtasks } from './subtasks.ts';
 import { statusGroupsOf } from './task-groups.ts';
 
 type Task = Stored<'task'>;
-
-export const TOO_MANY_SUBTASKS = `A task can have at most ${LIMITS.subtasksPerTask} subtasks`;
 
 /** A group of every task and subtask that belongs on the calendar. */
 export const CALENDAR_TASKS = 'calendarTasks';
 
 const PLACE = ['listId', 'parentTaskId'];
 const COMPLETION = ['status', 'doneBy', 'doneAt'];
+const BOOKKEEPING = ['order', ...Object.keys(copiedChoreFields)];
 
 export const taskFields = z.strictObject({
   listId: idSchema,
@@ -55,7 +61,13 @@ export const taskRules: EntityRules<'task'> = {
     .required({ title: true })
     .refine((task) => task.listId ?? task.parentTaskId, 'A task needs a listId or a parentTaskId'),
   patchFields: patchOf(taskFields),
-  copiedFields: { createdBy: idSchema, doneBy: idSchema.nullable(), doneAt: instantSchema.nullable() },
+  copiedFields: {
+    createdBy: idSchema,
+    doneBy: idSchema.nullable(),
+    doneAt: instantSchema.nullable(),
+    ...copiedChoreFields,
+  },
+  commands: choreCommands,
   defaults: {
     parentTaskId: null,
     note: '',
@@ -66,6 +78,9 @@ export const taskRules: EntityRules<'task'> = {
     reminder: 'none',
     repeat: null,
     takeTurns: false,
+    choreId: null,
+    plan: null,
+    nextRound: null,
     status: 'open',
     doneBy: null,
     doneAt: null,
@@ -75,15 +90,21 @@ export const taskRules: EntityRules<'task'> = {
   authorOf: (task) => task.createdBy,
   typedFields: { title: { label: 'Title', kind: 'line' }, note: { label: 'Note', kind: 'note' } },
   linkedFields: [PLACE, COMPLETION, ['dueAt', 'allDay']],
-  isSlight: (name, value) => name === 'order' || (COMPLETION.includes(name) && value !== 'open'),
+  isSlight: (name, value) => BOOKKEEPING.includes(name) || (COMPLETION.includes(name) && value !== 'open'),
   placeFields: PLACE,
   holderOf: (task) => task.parentTaskId ?? task.listId,
   holdsRecords: (task) => task.fields.parentTaskId === null,
+  redirect: redirectLateWrite,
+
+  permit(_draft, task) {
+    if (task.state === 'withdrawn') throw new Refusal(409, 'This round was withdrawn');
+  },
 
   review(draft, task, winners, sent) {
     const ignored: string[] = [];
     if (sent.parentTaskId ?? { ...task.fields, ...winners }.parentTaskId) ignored.push('listId');
     if (winners.status && hasSubtasks(draft, task)) ignored.push('status');
+    if (task.fields.nextRound) ignored.push(...RULE_FIELDS);
     // An order means nothing among other neighbours than the writer saw.
     const isReorder = PLACE.every((name) => !(name in sent));
     const placeNames = task.fields.parentTaskId ? ['parentTaskId'] : PLACE;
@@ -96,7 +117,8 @@ export const taskRules: EntityRules<'task'> = {
     const { listId, parentTaskId, status, allDay, dueAt } = task.fields;
     const changed = changedFields(before?.fields ?? {}, task.fields);
     const moved = PLACE.some((name) => changed.includes(name));
-    const ticked = COMPLETION.some((name) => changed.includes(name));
+    const isTickAfterSkip = written.status !== undefined && !changed.includes('status') && isSkipped(task.fields);
+    const ticked = isTickAfterSkip || COMPLETION.some((name) => changed.includes(name));
 
     if (allDay && dueAt !== null && dueAt % DAY_MS !== 0) {
       throw new Refusal(400, 'An all-day task is due at midnight UTC of its date');
@@ -106,20 +128,28 @@ export const taskRules: EntityRules<'task'> = {
       if (written.assigneeId) checkAssignee(draft, written.assigneeId, list);
       followList(draft, task, list);
     }
+    draft.derive(current(), choreFieldsOf(draft, current(), before, written));
     if (status === 'open' || (written.status && changed.includes('status'))) markWhoFinished(draft, current());
+    if (isTickAfterSkip) draft.derive(current(), { doneBy: draft.context.userId });
     if (ticked || changed.includes('assigneeId')) releaseLeaver(draft, current());
     if (moved || ticked) for (const id of [before?.fields.parentTaskId, parentTaskId]) rollUpLater(draft, id);
     // An Undo gives a task its old status, which holds only if it has no subtasks.
     if (before && ticked && !parentTaskId && !written.status) rollUpLater(draft, task.id);
+    const isChore = task.fields.repeat ?? before?.fields.repeat;
+    if (isChore && (ticked || changed.includes('repeat') || changed.includes('nextRound'))) rollUpLater(draft, task.id);
   },
 
   afterDelete: (draft, task) => rollUpLater(draft, task.fields.parentTaskId),
 
   unfitInCopy: (draft, { assigneeId }) => (assigneeId && !isActiveMember(draft, assigneeId) ? ['assigneeId'] : []),
 
-  afterPutBack(draft, task, before, { doneBy = task.fields.doneBy, doneAt }) {
-    const isNewlyDone = task.fields.status === 'done' && before?.fields.status !== 'done';
-    if (isNewlyDone && doneBy && doneAt) draft.derive(task, { doneBy, doneAt: Math.min(doneAt, draft.context.stamp) });
+  afterPutBack(draft, task, before, copy) {
+    const { doneBy = task.fields.doneBy, doneAt } = copy;
+    const lacksCredit = task.fields.status === 'done' && !before?.fields.doneBy;
+    const credit = lacksCredit && doneAt ? { doneBy, doneAt: Math.min(doneAt, draft.context.stamp) } : {};
+    const credited = draft.derive(task, credit);
+    if (credited !== task) rollUpLater(draft, task.fields.parentTaskId ?? task.id);
+    putBackInChore(draft, credited, copy);
   },
 
   isCurrent: (task) => task.status === 'open',
@@ -133,10 +163,12 @@ export const taskRules: EntityRules<'task'> = {
     return { ...statusFromSubtasks(subtasks), ...progressOf(subtasks), listId };
   },
 
-  groupsOf: (task) => [
-    ...statusGroupsOf(task),
+  groupsOf: (task, isBuried) => [
+    ...(isBuried ? [] : statusGroupsOf(task)),
     ...(task.dueAt !== null && task.showOnCalendar ? [CALENDAR_TASKS] : []),
   ],
+  stackOf: ({ choreId, parentTaskId, doneAt }) =>
+    choreId && !parentTaskId && doneAt !== null ? { name: choreId, rank: doneAt } : undefined,
 };
 
 function hasSubtasks(draft: Draft, task: Task): boolean {
@@ -151,35 +183,8 @@ function requireParent(draft: Draft, task: Task): Task {
   return parent;
 }
 
-function checkAssignee(draft: Draft, assigneeId: string, list: Stored<'list'>): void {
-  if (!isActiveMember(draft, assigneeId)) {
-    throw new Refusal(409, 'The assignee is not a member of this household');
-  }
-  if ((audienceOf(list) ?? assigneeId) !== assigneeId) {
-    throw new Refusal(409, 'A private task cannot be assigned to someone else');
-  }
-}
-
 function markWhoFinished(draft: Draft, task: Task): void {
   const { userId, stamp } = draft.context;
   const isDone = task.fields.status === 'done';
   draft.derive(task, { doneBy: isDone ? userId : null, doneAt: isDone ? stamp : null });
-}
-
-/** An open task is never left with someone who is gone. */
-export function releaseLeaver(draft: Draft, task: Task): void {
-  const { assigneeId, status } = task.fields;
-  if (assigneeId && status === 'open' && draft.find('member', assigneeId)?.fields.active === false) {
-    draft.derive(task, { assigneeId: null });
-  }
-}
-
-function rollUpLater(draft: Draft, parentId: string | null | undefined): void {
-  if (!parentId) return;
-  draft.finally(parentId, () => {
-    const parent = draft.find('task', parentId);
-    const subtasks = draft.live('task', parentId).map(({ fields }) => fields);
-    if (subtasks.length > LIMITS.subtasksPerTask) throw new Refusal(409, TOO_MANY_SUBTASKS);
-    if (parent?.state === 'live') releaseLeaver(draft, draft.derive(parent, statusFromSubtasks(subtasks) ?? {}));
-  });
 }

@@ -10,14 +10,15 @@ import { create, patch } from './merge.ts';
 import { putBack } from './put-back.ts';
 import { takeBack } from './take-back.ts';
 import { staleDeletionRefusal, staleSharingRefusal } from './unseen-work.ts';
-import { idsNamedBy, type Patch, type Write } from './write.ts';
+import { idsNamedBy, type Gesture, type Patch, type Write } from './write.ts';
 
 /**
  * The one write path. The server runs it in a transaction, and the phone to show a write before it is sent.
  * An Undo also needs `undoneIds`, all that its write changed. Returns what a write on many records left alone.
  */
 export function applyWrite(draft: Draft, write: Write, undoneIds: readonly string[] = []): RefusedPart[] {
-  const refusedParts = run(draft, write, undoneIds);
+  const gestures = rulesOf(write.entity).redirect?.(draft, write) ?? [write];
+  const refusedParts = gestures.flatMap((gesture) => run(draft, gesture, undoneIds));
   const ids = idsNamedBy(write);
   if (write.private && ids.some((id) => isSeenByAll(draft.get(id)))) throw sharedNow(write);
   const refusal = staleSharingRefusal(draft, write.entity, ids);
@@ -30,7 +31,7 @@ export function sharedNow({ entity, base }: Write): Refusal {
   return new Refusal(409, message, base && 'shared');
 }
 
-function run(draft: Draft, write: Write, undoneIds: readonly string[]): RefusedPart[] {
+function run(draft: Draft, write: Gesture, undoneIds: readonly string[]): RefusedPart[] {
   if (write.op === 'patchMany') return patchEach(draft, write.entity, write.ids, () => write.fields);
   if (write.op === 'command') return runCommand(draft, write);
   if (write.op === 'create') create(draft, write.entity, write.id, write.fields);
@@ -40,7 +41,7 @@ function run(draft: Draft, write: Write, undoneIds: readonly string[]): RefusedP
   return [];
 }
 
-function runCommand(draft: Draft, { entity, ids, name, args }: Extract<Write, { op: 'command' }>): RefusedPart[] {
+function runCommand(draft: Draft, { entity, ids, name, args }: Extract<Gesture, { op: 'command' }>): RefusedPart[] {
   const command = commandsOf(entity)[name];
   if (!command) throw new Refusal(400, `There is no command called ${name}`);
   if (command.actsOn === 'many') return patchEach(draft, entity, ids, (record) => command.run(draft, record, args));

@@ -33,7 +33,7 @@ export class Draft implements RecordSource {
   readonly context: WriteContext;
   readonly source: RecordSource;
   private readonly layer: RecordLayer;
-  /** Records as `include` left them, with their history written. */
+  /** Records as `include` or `putUnlogged` left them, with their history written. */
   private readonly included = new Map<string, Stored>();
   private readonly asked = new Map<string, object>();
   private readonly lastSteps = new Map<string, () => void>();
@@ -67,6 +67,12 @@ export class Draft implements RecordSource {
   put<E extends EntityName>(record: Stored<E>): Stored<E> {
     this.layer.put(record);
     return record;
+  }
+
+  /** Adds nothing to the record's history, so it is nobody's work and an Undo leaves it to the rules. */
+  putUnlogged(record: Stored): void {
+    this.included.set(record.id, record);
+    this.put(record);
   }
 
   insert<E extends EntityName>(entity: E, id: string, fields: Fields<E>): Stored<E> {

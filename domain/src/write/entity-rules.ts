@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import type { Derived, Edits, Fields, Stored, WritableEntity } from '../records.ts';
 import type { Draft, WriteContext } from './draft.ts';
 import type { RecordSource } from './record-layer.ts';
-import type { Patch } from './write.ts';
+import type { Gesture, Patch } from './write.ts';
 
 export interface TypedField {
   label: string;
@@ -55,6 +55,8 @@ export interface EntityRules<E extends WritableEntity> {
   /** The one member who sees this record and all inside it, if not everyone does. */
   audienceOf?(record: Stored<E>): string | null;
 
+  /** Sees a gesture first, and returns those to run in its place, for when another record has taken over from its own. */
+  redirect?(draft: Draft, gesture: Gesture<E>): Gesture<E>[];
   /** Refuses someone who may not edit, delete or restore this record. */
   permit?(draft: Draft, record: Stored<E>): void;
   /** Refuses edits, or names those to ignore. `winners` are the ones in `sent` that are newer than the record's. */
@@ -75,6 +77,8 @@ export interface EntityRules<E extends WritableEntity> {
   isCurrent?(fields: Fields<E>): boolean;
   /** What a phone works out for a record from the ones around it. */
   present?(source: RecordSource, record: Stored<E>): Edits<E> & Derived<E>;
-  /** The groups that a phone files a record in, besides its container. */
-  groupsOf?(fields: Fields<E>): string[];
+  /** The groups that a phone files a record in, besides its container. A buried record may be in fewer. */
+  groupsOf?(fields: Fields<E>, isBuried?: boolean): string[];
+  /** In a stack all but the highest are buried: a phone leaves them out of their container, so many cost as one. */
+  stackOf?(fields: Fields<E>): { name: string; rank: number } | undefined;
 }

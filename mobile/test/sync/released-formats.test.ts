@@ -20,7 +20,7 @@ const FIXTURES = join(__dirname, 'fixtures');
 /** What a record gains when it is older than a field. Records are compared whole, so each new field goes here. */
 const ADDED_FIELDS: Record<string, object> = {
   list: { keptTexts: [] },
-  task: { keptTexts: [], reminder: 'none', repeat: null, takeTurns: false },
+  task: { keptTexts: [], reminder: 'none', repeat: null, takeTurns: false, choreId: null, plan: null, nextRound: null },
   shoppingItem: { keptTexts: [], order: 0 },
   checkIn: { keptTexts: [] },
   wish: { keptTexts: [] },
