@@ -62,6 +62,9 @@ for (const { width, colorScheme, textScale } of SETTINGS) {
     });
     await a.create('tasks', { parentTaskId, title: `Step ${LONG}`, assigneeId: b.id, status: 'done' });
     await a.create('tasks', { parentTaskId, title: 'Second step' });
+    const repeat = { every: 2, unit: 'week', weekdays: [1, 3, 5], from: 'due', zone: 'America/Los_Angeles' };
+    const chore = { listId: toDo, title: 'Bins', dueAt: 1e12, repeat, takeTurns: true, status: 'done' };
+    await a.create('tasks', chore);
     await a.create('shopping-items', {
       listId: groceries,
       name: LONG,
@@ -124,6 +127,17 @@ for (const { width, colorScheme, textScale } of SETTINGS) {
     await visit('tasks');
     await visit('task', /^Job/);
     await visit('subtask', /^Step/);
+    await visit('chore', /^Bins/);
+    await phone.tap(/^Bins/);
+    await phone.tap(/^Repeat/);
+    await visit('repeat menu');
+    await phone.choose('Custom…');
+    await visit('repeat editor');
+    for (let depth = 0; depth < 2; depth++) await phone.tap('Back');
+    await phone.tap('Move or delete Bins');
+    await phone.choose('Delete');
+    await visit('skip or stop');
+    await phone.choose('Cancel');
     const crossing = { editedAt: Date.now() - 60_000, base: { phone: 'tablet', cursor: 0 } };
     await a.patch('tasks', parentTaskId, { note: 'Ask about the deposit first' }, crossing);
     await visit('kept text', /crossed with another edit/);

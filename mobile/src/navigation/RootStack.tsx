@@ -17,6 +17,7 @@ import { CheckInScreen } from '../screens/spending/CheckInScreen';
 import { VenueHistoryScreen } from '../screens/spending/VenueHistoryScreen';
 import { NoLongerMemberScreen, SyncStatusScreen } from '../screens/sync/SyncStatusScreen';
 import { useRefusalQuestions } from '../screens/sync/useRefusalQuestions';
+import { RepeatEditorScreen } from '../screens/tasks/chores/RepeatEditorScreen';
 import { TaskDetailScreen } from '../screens/tasks/TaskDetailScreen';
 import { WishDetailScreen } from '../screens/wishes/WishDetailScreen';
 import { WishEditorScreen } from '../screens/wishes/WishEditorScreen';
@@ -53,6 +54,7 @@ export function HouseholdStack(): ReactNode {
         <>
           <Stack.Screen name="Home" component={HomeTabs} />
           <Stack.Screen name="TaskDetail" component={TaskDetailScreen} getId={({ params }) => params.id} />
+          <Stack.Screen name="RepeatEditor" component={RepeatEditorScreen} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} getId={({ params }) => params.id} />
           <Stack.Screen name="Lists" component={ListsScreen} />
           <Stack.Screen name="ListDetail" component={ListDetailScreen} />

@@ -10,6 +10,7 @@ export type StackRoutes = {
   NoLongerMember: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   TaskDetail: { id: string };
+  RepeatEditor: { id: string };
   ItemDetail: { id: string };
   Lists: { kind: ListKind };
   ListDetail: { id: string };

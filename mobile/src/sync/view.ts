@@ -15,6 +15,7 @@ import {
 } from '@couples/domain';
 import type { Overlay } from './overlay';
 import { SortedGroup } from './sorted-group';
+import { Stacks, type Stacked } from './stacks';
 
 /** A record as screens see it. It stays the same object until it changes, so rows can be memoised. */
 export type Shown<E extends EntityName> = WithId<E> & { entity: E; pending: boolean } & Derived<E>;
@@ -28,12 +29,18 @@ function holderOfShown(record: AnyShown | undefined): string | undefined {
   return record && holderOf({ entity: record.entity, fields: record });
 }
 
-function groupsOf(record: AnyShown | undefined): string[] {
-  if (!record) return [];
-  const container = containerOf({ entity: record.entity, fields: record });
+function stackOf(record: AnyShown | undefined): Stacked | undefined {
+  if (!record || !('keptTexts' in record)) return undefined;
+  const place = findRules(record.entity)?.stackOf?.(record);
+  return place && { ...place, id: record.id };
+}
+
+function groupsOf(record: AnyShown, isBuried: boolean): string[] {
+  const containers = isBuried ? [] : [containerOf({ entity: record.entity, fields: record })];
   const rules = findRules(record.entity);
-  if (!rules || !('keptTexts' in record)) return [container];
-  return [container, ...(rules.groupsOf?.(record) ?? []), ...(record.keptTexts.length > 0 ? [WITH_KEPT_TEXTS] : [])];
+  if (!rules || !('keptTexts' in record)) return containers;
+  const own = rules.groupsOf?.(record, isBuried) ?? [];
+  return [...containers, ...own, ...(record.keptTexts.length > 0 ? [WITH_KEPT_TEXTS] : [])];
 }
 
 /** What the screens read. Its work follows the number of changed records, not the size of the household. */
@@ -41,6 +48,7 @@ export class View {
   private readonly listeners = new Set<(before: AnyShown, after: AnyShown) => void>();
   private readonly shown = new Map<string, AnyShown>();
   private readonly groups = new Map<string, SortedGroup<AnyShown>>();
+  private readonly stacks = new Stacks();
 
   constructor(private overlay: Overlay) {}
 
@@ -52,6 +60,17 @@ export class View {
   /** The records in a container or another group, in order. With none named: the entity's own pile. */
   within<E extends EntityName>(entity: E, containerId: string = entity): readonly Shown<E>[] {
     return (this.groups.get(containerId)?.items() ?? NOTHING) as unknown as readonly Shown<E>[];
+  }
+
+  /** How many records of a stack lie under this one. All of them do, if it is in none. */
+  countBelow(stack: string, id: string): number {
+    return this.stacks.countBelow(stack, stackOf(this.shown.get(id)));
+  }
+
+  /** The nearest of those, nearest first. */
+  below<E extends EntityName>(entity: E, stack: string, id: string, count: number): Shown<E>[] {
+    const ids = this.stacks.idsBelow(stack, stackOf(this.shown.get(id)), count);
+    return ids.flatMap((each) => this.get(entity, each) ?? []);
   }
 
   withKeptTexts(): WritableShown[] {
@@ -104,12 +123,38 @@ export class View {
     if (old && fresh) for (const listener of this.listeners) listener(old, fresh);
     if (fresh) this.shown.set(id, fresh);
     else this.shown.delete(id);
-    for (const name of groupsOf(old)) this.groups.get(name)?.set(id, undefined);
-    for (const name of groupsOf(fresh)) {
-      if (!this.groups.has(name)) this.groups.set(name, new SortedGroup());
-      this.groups.get(name)?.set(id, fresh);
-    }
+    if (old) this.unfile(old);
+    this.restack(stackOf(old), stackOf(fresh));
+    if (fresh) this.file(fresh);
     return fresh;
+  }
+
+  private unfile(record: AnyShown): void {
+    for (const name of groupsOf(record, false)) this.groups.get(name)?.set(record.id, undefined);
+  }
+
+  private file(record: AnyShown): void {
+    const stack = stackOf(record);
+    const isBuried = stack !== undefined && this.stacks.topId(stack.name) !== record.id;
+    for (const name of groupsOf(record, isBuried)) {
+      if (!this.groups.has(name)) this.groups.set(name, new SortedGroup());
+      this.groups.get(name)?.set(record.id, record);
+    }
+  }
+
+  /** Moves a record from one place in a stack to another, and files anew those that it buries or uncovers. */
+  private restack(from: Stacked | undefined, to: Stacked | undefined): void {
+    if (!from && !to) return;
+    const topIds = (): string[] => [from, to].flatMap((place) => (place && this.stacks.topId(place.name)) ?? []);
+    const oldTopIds = topIds();
+    if (from) this.stacks.remove(from);
+    if (to) this.stacks.add(to);
+    for (const id of new Set([...oldTopIds, ...topIds()])) {
+      const record = this.shown.get(id);
+      if (!record) continue;
+      this.unfile(record);
+      this.file(record);
+    }
   }
 
   private present(record: Stored): AnyShown {

@@ -1,4 +1,5 @@
-import type { Cadence, Repeat } from '@couples/domain';
+import { weekdayOf, type Cadence, type Repeat } from '@couples/domain';
+import { listed } from './wording';
 
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
@@ -16,9 +17,7 @@ function weekdayList(weekdays: readonly number[], weekStart: number): string {
   const names = weekFrom(weekStart)
     .filter((day) => weekdays.includes(day))
     .map(weekdayName);
-  if (names.length === 1) return names.join();
-  const short = names.map((name) => name.slice(0, 3));
-  return `${short.slice(0, -1).join(', ')} and ${short.at(-1)}`;
+  return listed(names.length === 1 ? names : names.map((name) => name.slice(0, 3)));
 }
 
 function cadenceWording({ every, unit, weekdays, weekStart = 1 }: Cadence): string {
@@ -30,6 +29,8 @@ function cadenceWording({ every, unit, weekdays, weekStart = 1 }: Cadence): stri
 }
 
 /** "Every Tuesday", "Every 2 weeks on Sun and Tue", "Every 30 days after it’s done". */
-export function repeatWording(repeat: Cadence & Partial<Pick<Repeat, 'from'>>): string {
-  return repeat.from === 'done' ? `${cadenceWording(repeat)} after it’s done` : cadenceWording(repeat);
+export function repeatWording(repeat: Cadence & Partial<Pick<Repeat, 'from' | 'start'>>): string {
+  if (repeat.from === 'done') return `${cadenceWording(repeat)} after it’s done`;
+  const ownWeekday = repeat.unit === 'week' && repeat.start ? [weekdayOf(repeat.start)] : undefined;
+  return cadenceWording({ ...repeat, weekdays: repeat.weekdays ?? ownWeekday });
 }

@@ -37,6 +37,7 @@ const FIELD_VERBS: Record<string, (value: unknown) => string> = {
   listId: () => 'move',
   order: () => 'reorder',
   assigneeId: (value) => (value ? 'assign' : 'unassign'),
+  repeat: (value) => (value ? 'set the repeat of' : 'stop repeating'),
   dueAt: () => 'reschedule',
 };
 

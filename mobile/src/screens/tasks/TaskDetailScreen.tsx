@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { usePreferences } from '../../services/preferences';
 import { showMenu } from '../../stores/dialogs';
 import type { RowSource } from '../../stores/steady-rows';
+import { skipChoice } from './chores/chore-menus';
 import { AddSubtask } from './components/AddSubtask';
 import { DragList } from './components/DragList';
 import { StepEditorRow } from './components/StepRow';
@@ -50,6 +51,7 @@ export function TaskDetailScreen({ route: { params }, navigation }: ScreenProps<
     const onPress = (): void => remove(workspace, task, { glance, beforeRemoving: () => navigation.goBack() });
     showMenu(task.title, [
       ...levelChoices(workspace, task),
+      skipChoice(workspace, task),
       { label: 'Delete', icon: 'trash-2', isDanger: true, onPress },
     ]);
   }

@@ -20,18 +20,18 @@ function setDue(workspace: Workspace, { id }: Task, due: Due): void {
 /** For a `MomentRow`, or for `showMomentChooser`. */
 export function dueDateQuestion(workspace: Workspace, task: Task): MomentQuestion {
   return {
-    title: 'Due date',
+    title: task.repeat ? 'Due date, for this round only' : 'Due date',
     mode: 'date',
     value: dueParts(task)?.date ?? null,
     onChoose: (date) => setDue(workspace, task, dueOn(date, dueNow(workspace, task)?.time ?? null)),
-    onClear: () => setDue(workspace, task, { dueAt: null, allDay: false }),
+    onClear: task.repeat ? undefined : () => setDue(workspace, task, { dueAt: null, allDay: false }),
   };
 }
 
 /** `date` serves if the task has lost its own by the time that the answer comes. */
 export function dueTimeQuestion(workspace: Workspace, task: Task, date: string): MomentQuestion {
   return {
-    title: 'Time',
+    title: task.repeat ? 'Time, for this round only' : 'Time',
     mode: 'time',
     value: dueParts(task)?.time ?? null,
     onChoose: (time) => setDue(workspace, task, dueOn(dueNow(workspace, task)?.date ?? date, time)),

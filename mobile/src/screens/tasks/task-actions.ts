@@ -8,6 +8,8 @@ import type { Shown } from '../../sync/view';
 import type { Applied, Workspace } from '../../sync/workspace';
 import { othersIn, PRIVATE_ONCE_SENT } from '../../utils/audience-wording';
 import { counted } from '../../utils/wording';
+import { askSkipOrStop, isCurrentRound } from './chores/chore-menus';
+import { nextRoundSentence } from './chores/chore-wording';
 import { describeProgress } from './components/ProgressBar';
 import { isAt, moveTask, parentCompletedBy, toggleTask, type Place } from './task-edits';
 
@@ -18,7 +20,8 @@ function perform(workspace: Workspace, edit: () => Applied, message?: string): v
   const applied = attempt(edit);
   if (!applied) return;
   const parent = parentCompletedBy(workspace, applied);
-  const sentences = [message, parent && `All subtasks done: “${parent.title}” is complete`].filter(Boolean);
+  const completion = parent && `All subtasks done: “${parent.title}” is complete`;
+  const sentences = [message, completion, nextRoundSentence(workspace.view, applied)].filter(Boolean);
   if (sentences.length > 0) showToast(sentences.join('. '), applied.undo);
 }
 
@@ -37,6 +40,7 @@ interface Removal {
 
 export function remove(workspace: Workspace, task: Task, options: Removal = {}): void {
   const { glance = workspace.glance(task.id), beforeRemoving } = options;
+  if (isCurrentRound(task)) return askSkipOrStop(workspace, task, glance, beforeRemoving);
   function onConfirm(): void {
     beforeRemoving?.();
     shelveDrafts(workspace, task.id);
@@ -62,9 +66,10 @@ export function move(workspace: Workspace, task: Task, place: Place, afterId?: s
   const moved = `Moved to “${view.get('task', place.parentTaskId)?.title ?? view.get('list', place.listId)?.name}”`;
   const goesPrivate = view.isPrivate(place.parentTaskId ?? place.listId);
   if (goesPrivate === view.isPrivate(task.id)) return perform(workspace, edit, moved);
+  const otherRounds = task.choreId ? ' Other rounds of the chore stay where they are.' : '';
   confirm({
     title: `Move to a ${goesPrivate ? 'private' : 'shared'} list?`,
-    message: `${othersIn(workspace)} will ${goesPrivate ? 'lose sight of' : 'see'} “${task.title}”, with its note and subtasks.`,
+    message: `${othersIn(workspace)} will ${goesPrivate ? 'lose sight of' : 'see'} “${task.title}”, with its note and subtasks.${otherRounds}`,
     action: 'Move',
     isSafe: true,
     onConfirm() {

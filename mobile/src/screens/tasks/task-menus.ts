@@ -6,6 +6,7 @@ import type { Shown } from '../../sync/view';
 import type { Workspace } from '../../sync/workspace';
 import { listsOf } from '../../utils/lists';
 import { activeMembers } from '../../utils/members';
+import { skipChoice } from './chores/chore-menus';
 import { move, remove } from './task-actions';
 import { placeOf, tasksAt, under } from './task-edits';
 import { shownSteps } from './task-rows';
@@ -75,7 +76,7 @@ export function levelChoices(workspace: Workspace, task: Task): Choice[] {
     onPress: () => move(workspace, task, { listId, parentTaskId: null }, parentTaskId),
   };
   if (parentTaskId) return [promote, nest];
-  return total === 0 ? [nest] : [];
+  return total === 0 && !task.repeat ? [nest] : [];
 }
 
 function reorderChoices(workspace: Workspace, task: Task): (Choice | undefined)[] {
@@ -100,6 +101,7 @@ export function showRowMenu(workspace: Workspace, task: Task, openDetails: () =>
     ...reorderChoices(workspace, task),
     hasOtherLists && { label: 'Move to another list', icon: 'layers', onPress: () => showListMenu(workspace, task) },
     ...levelChoices(workspace, task),
+    skipChoice(workspace, task),
     { label: 'Delete', icon: 'trash-2', isDanger: true, onPress: () => remove(workspace, task, { glance }) },
   ]);
 }

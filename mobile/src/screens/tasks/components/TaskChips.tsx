@@ -6,6 +6,7 @@ import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
 import { formatDay, formatTime } from '../../../services/region';
 import { showMomentChooser } from '../../../stores/dialogs';
 import type { Shown } from '../../../sync/view';
+import { RepeatChip } from '../chores/RepeatChip';
 import { dueDateQuestion, dueTimeQuestion } from '../due-questions';
 import { useIsOverdue } from '../hooks/useIsOverdue';
 import { showAssigneeMenu, showListMenu } from '../task-menus';
@@ -66,6 +67,7 @@ export function TaskChips({ task }: Props): ReactNode {
       <AssigneeChip task={task} />
       <DateChip task={task} />
       <TimeChip task={task} />
+      <RepeatChip task={task} />
       <ListChip task={task} />
     </ChipRow>
   );

@@ -13,6 +13,7 @@ import { patchRecords } from '../../../sync/edits';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
 import { RADIUS } from '../../../theme/tokens';
+import { EarlierRounds } from '../chores/EarlierRounds';
 import { uncheckAll } from '../task-edits';
 import { StepDivider } from './StepDivider';
 
@@ -51,12 +52,13 @@ function CalendarSwitch({ task }: { task: Shown<'task'> }): ReactNode {
 
 function History({ task }: { task: Shown<'task'> }): ReactNode {
   const [creator, finisher] = [useMemberName(task.createdBy), useMemberName(task.doneBy)];
+  const ending = task.doneBy ? `Finished by ${finisher}` : 'Skipped';
   return (
     <View>
       <Label kind="meta">{`Created by ${creator} · ${formatInstant(task.createdAt)}`}</Label>
       {/* Always one line, so that unticking does not shorten a list that is scrolled to its end. */}
       <Label kind="meta" tone={task.doneAt === null ? 'muted' : 'done'} numberOfLines={1} ellipsizeMode="middle">
-        {task.doneAt === null ? 'Not finished yet' : `Finished by ${finisher} · ${formatInstant(task.doneAt)}`}
+        {task.doneAt === null ? 'Not finished yet' : `${ending} · ${formatInstant(task.doneAt)}`}
       </Label>
     </View>
   );
@@ -70,6 +72,7 @@ export function TaskFootnotes({ id }: { id: string }): ReactNode {
     <View style={layout.stack}>
       <CardEnd task={task} />
       <CalendarSwitch task={task} />
+      <EarlierRounds task={task} />
       <History task={task} />
     </View>
   );

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { Label } from '../../../components/basics/Label';
 import { useToday } from '../../../hooks/useNow';
 import { useSteadyValue } from '../../../hooks/useSteadyValue';
-import { useRecord } from '../../../hooks/useWorkspace';
+import { useRecord, useView } from '../../../hooks/useWorkspace';
 import { formatDay, formatInstant, formatTime } from '../../../services/region';
 import type { Shown } from '../../../sync/view';
+import { chorePhrase } from '../chores/chore-wording';
 import { useIsOverdue } from '../hooks/useIsOverdue';
 
 type Task = Shown<'task'>;
@@ -25,6 +26,7 @@ function duePhrase({ task, hasDateBadge }: MetaProps): string | undefined {
 function useDonePhrase({ doneBy, doneAt }: Task): string | undefined {
   const name = useRecord('member', doneBy)?.displayName;
   if (doneAt === null) return undefined;
+  if (doneBy === null) return `Skipped · ${formatInstant(doneAt)}`;
   return `${name ? `Done by ${name}` : 'Done'} · ${formatInstant(doneAt)}`;
 }
 
@@ -34,7 +36,8 @@ export function TaskMeta(props: MetaProps): ReactNode {
   useToday();
   const done = useSteadyValue(useDonePhrase(task));
   const isLate = useIsOverdue({ ...task, status: 'open' });
-  const phrases = [isLate && 'Overdue', duePhrase(props)];
+  const chore = useView((view) => chorePhrase(view, task));
+  const phrases = [isLate && 'Overdue', duePhrase(props), chore];
 
   const line = done ?? phrases.filter(Boolean).join(' · ');
   if (line === '') return null;
