@@ -1,9 +1,18 @@
-import { dueOn, joinedText, KEPT_TEXT_COMMAND, rulesOf, WISH_STEPS, type WritableEntity } from '@couples/domain';
+import {
+  dueOn,
+  joinedText,
+  KEPT_TEXT_COMMAND,
+  REPEAT_UNITS,
+  rulesOf,
+  WISH_STEPS,
+  type WritableEntity,
+} from '@couples/domain';
 import { addItems, clearBought } from '../../../src/screens/shopping/item-edits';
+import { skipRound, stopChore } from '../../../src/screens/tasks/chores/chore-edits';
 import { addTasks, moveTask, placeOf, toggleTask, uncheckAll, under } from '../../../src/screens/tasks/task-edits';
 import { deleteRecords, patchRecords, runCommand } from '../../../src/sync/edits';
 import type { Applied, Workspace } from '../../../src/sync/workspace';
-import { contentsOf } from '../support/contents';
+import { contentsOf, tasksOf } from '../support/contents';
 import type { World } from './world';
 
 export type Choices = [weight: number, act: () => unknown][];
@@ -32,6 +41,12 @@ export function editChoices(world: World, workspace: Workspace, text: () => stri
   const [taskList, shoppingList] = [listOf('task'), listOf('shopping')];
   const hideaway = view.within('list').find(({ kind, shared }) => kind === 'task' && !shared);
   const top = taskList && { listId: taskList.id, parentTaskId: null };
+  const roundIds = tasksOf(view).flatMap(({ id, repeat }) => (repeat ? [id] : []));
+  const round = view.get('task', world.pick(roundIds.sort()));
+  const rule = () => ({
+    repeat: { every: 1, unit: world.pick(REPEAT_UNITS), from: coin() ? 'due' : 'done', zone: 'Europe/Berlin' },
+    takeTurns: coin(),
+  });
 
   function settleText() {
     const record = world.pick(view.withKeptTexts());
@@ -66,6 +81,12 @@ export function editChoices(world: World, workspace: Workspace, text: () => stri
     [2, () => task && moveTask(workspace, task.id, placeOf(task), null)],
     [1, () => task && other && moveTask(workspace, task.id, placeOf(other), other.id === task.id ? null : other.id)],
     [4, () => task && deleteRecords(workspace, 'task', [task.id])],
+    [2, () => top && create('task', { ...top, ...rule(), title: text() })],
+    [2, () => patch(task, rule)],
+    [1, () => patch(round, () => (coin() ? rule() : { repeat: null }))],
+    [6, () => round && toggleTask(workspace, round)],
+    [2, () => round && skipRound(workspace, round.id)],
+    [1, () => round && stopChore(workspace, round.id)],
     [3, () => shoppingList && addItems(workspace, shoppingList.id, [text()])],
     [3, () => patch(item, () => ({ bought: !item!.bought }))],
     [2, () => patch(item, () => ({ couponText: text(), couponSaving: (1 + world.below(999)) / 100 }))],

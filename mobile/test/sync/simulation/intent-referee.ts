@@ -1,3 +1,4 @@
+import { nextRoundId } from '@couples/domain';
 import type { Client } from '../../../../backend/test/support/client.ts';
 import type { View } from '../../../src/sync/view';
 import { contentsOf } from '../support/contents';
@@ -7,7 +8,7 @@ export function textsIn(anything: unknown): string[] {
 }
 
 /** What a person reads off their screens, by record: its texts, and whether its list has a lock. */
-export type Sight = Map<string, { texts: string[]; hasLock: boolean; holderId?: string }>;
+export type Sight = Map<string, { texts: string[]; hasLock: boolean; holderId?: string; nextId?: string }>;
 
 export function sightOf(view: View): Sight {
   const locked = new Set(view.within('list').flatMap(({ id, shared }) => (shared ? [] : [id])));
@@ -18,15 +19,34 @@ export function sightOf(view: View): Sight {
         texts: textsIn(record),
         hasLock: locked.has('listId' in record ? record.listId : record.id),
         holderId: Reflect.get(record, 'parentTaskId') ?? Reflect.get(record, 'listId'),
+        nextId: Reflect.get(record, 'nextRound') ? nextRoundId(record.id) : undefined,
       },
     ]),
   );
+}
+
+/** A chore's next round copies its texts, so one text can be in several records. */
+function idsShowing(sight: Sight, text: string): string[] {
+  return [...sight].flatMap(([id, { texts }]) => (texts.includes(text) ? [id] : []));
+}
+
+/** The texts that a deed took out of some record. Those of a round that was only withdrawn do not count. */
+function removedTexts({ before, after }: Deed): Set<string> {
+  const withdrawn = [...before].flatMap(([id, { nextId }]) =>
+    nextId && after.has(id) && !after.get(id)!.nextId ? [nextId] : [],
+  );
+  const rest = [...before].filter(
+    ([id, { holderId = '' }]) => !withdrawn.includes(id) && !withdrawn.includes(holderId),
+  );
+  return new Set(rest.flatMap(([id, { texts }]) => texts.filter((text) => !after.get(id)?.texts.includes(text))));
 }
 
 interface Typed {
   /** Each phone has a client of its own. */
   phone: Client;
   recordId?: string;
+  /** Every record that a screen has shown it in. */
+  shownIn: Set<string>;
   /** It may have left its phone, so it is too late to make it private. */
   mayHaveLeft: boolean;
   meantPrivate: boolean;
@@ -69,12 +89,13 @@ export class IntentReferee {
       if (holderId) this.holders.set(id, (this.holders.get(id) ?? new Set<string>()).add(holderId));
     }
 
-    const [wasShown, isShown] = [before, after].map((sight) => new Set(textsIn([...sight.values()])));
+    const removed = removedTexts(deed);
     for (const [text, typed] of this.texts) {
       const [was, is] = [before, after].map((sight) => sight.get(typed.recordId ?? ''));
       const hasSeen = typed.seenOn.has(phone);
-      if (hasSeen && wasShown.has(text) && !isShown.has(text)) typed.mayVanish = true;
-      if (hasSeen && this.isNewlyShared(typed.recordId ?? '', deed)) this.noteShared(phone, [text]);
+      if (hasSeen && removed.has(text)) typed.mayVanish = true;
+      for (const id of [...idsShowing(before, text), ...idsShowing(after, text)]) typed.shownIn.add(id);
+      if (hasSeen && [...typed.shownIn].some((id) => this.isNewlyShared(id, deed))) this.noteShared(phone, [text]);
 
       const isHidden = is?.hasLock && was?.hasLock === false;
       const isUnmade = was && !is && this.unsentRecords.get(typed.recordId!) === phone;
@@ -137,6 +158,7 @@ export class IntentReferee {
     this.texts.set(text, {
       phone,
       recordId: recordId ?? targetId,
+      shownIn: new Set([recordId ?? targetId ?? '']),
       // An edit that the phone itself refused is no longer among the unsent ones.
       mayHaveLeft: wasCutShort || !recordId,
       meantPrivate: Boolean(after.get(recordId ?? '')?.hasLock || begun.get(targetId ?? '')?.hasLock),

@@ -3,10 +3,10 @@ import assert from 'node:assert/strict';
 import type { Client } from '../../../../backend/test/support/client.ts';
 import type { TestServer } from '../../../../backend/test/support/server.ts';
 import { Workspace } from '../../../src/sync/workspace';
+import { assertChoreRules } from '../support/chore-rules';
 import { contentsOf, tasksOf } from '../support/contents';
 import { MemoryStorage } from '../support/memory-storage';
 import { offlinePorts } from '../support/offline-ports';
-import { assertSubtaskRules } from '../support/subtask-rules';
 import { textsIn } from './intent-referee';
 import { Person } from './person';
 import { setStage, type Sabotage, type Stage } from './stage';
@@ -129,8 +129,8 @@ async function judge({ phones, referee, intent }: Stage) {
     const byId = (records: Record<string, unknown>[]) =>
       Object.fromEntries(records.map((record) => [record.id, record]));
     assert.deepEqual(byId(onPhone), byId(onServer), 'the phone equals a fresh download');
-    assertSubtaskRules(onServer.filter(({ entity }) => entity === 'task'));
-    assertSubtaskRules(tasksOf(view));
+    assertChoreRules(onServer.filter(({ entity }) => entity === 'task'));
+    assertChoreRules(tasksOf(view));
     const confirmed = onServer.filter(({ status }) => status === 'confirmed').map(({ id }) => id);
     assert.deepEqual(
       onServer.flatMap(({ wishId }) => wishId ?? []).sort(),

@@ -7,8 +7,11 @@ export function contentsOf(view: View) {
   const inLists = view
     .within('list')
     .flatMap((list) => view.within(list.kind === 'task' ? 'task' : 'shoppingItem', list.id));
-  const subtasks = inLists.flatMap(({ id }) => view.within('task', id));
-  return [...PILES.flatMap((entity) => view.within(entity)), ...inLists, ...subtasks];
+  const earlierRounds = inLists.flatMap((top) =>
+    'choreId' in top && top.choreId && top.status === 'done' ? view.below('task', top.choreId, top.id, Infinity) : [],
+  );
+  const subtasks = [...inLists, ...earlierRounds].flatMap(({ id }) => view.within('task', id));
+  return [...PILES.flatMap((entity) => view.within(entity)), ...inLists, ...earlierRounds, ...subtasks];
 }
 
 export function tasksOf(view: View) {

@@ -2,10 +2,12 @@ import type { WithId } from '@couples/domain';
 import assert from 'node:assert/strict';
 
 /** Rules 1 to 3, stated apart from the code that keeps them. */
-export function assertSubtaskRules(tasks: readonly WithId<'task'>[]) {
+export function assertSubtaskRules(tasks: readonly WithId<'task'>[], { withSkips = false } = {}) {
   for (const task of tasks) {
     const steps = tasks.filter(({ parentTaskId }) => parentTaskId === task.id);
-    assert.equal(task.status === 'done', task.doneAt !== null && task.doneBy !== null, 'a done task says who and when');
+    assert.equal(task.status === 'done', task.doneAt !== null, 'a done task says when');
+    // A skipped step can be moved anywhere, so nothing on a task rules a skip out.
+    if (task.status === 'open' || !withSkips) assert.equal(task.status === 'done', task.doneBy !== null, 'and who');
     if (task.parentTaskId) {
       const parent = tasks.find(({ id }) => id === task.parentTaskId);
       assert.deepEqual(
