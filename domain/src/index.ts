@@ -46,3 +46,4 @@ export { isEmptyValue, refusalAfterRefused } from './write/unseen-work.ts';
 export { ID_IN_USE } from './write/merge.ts';
 export { AUDIENCE, DELETED, seenUpTo } from './write/history.ts';
 export * from './write/write-schema.ts';
+export * from './phrases/read-line.ts';
