@@ -125,6 +125,16 @@ for (const { width, colorScheme, textScale } of SETTINGS) {
     await phone.tap('Dismiss notification');
     await phone.tap(/^Subtasks of/);
     await visit('tasks');
+    for (const view of ['Today', 'Mine']) {
+      await phone.role('radio', view).click();
+      await visit(view.toLowerCase());
+    }
+    await phone.role('radio', 'All').click();
+    await phone.tap(/^Job/);
+    await phone.tap('Reminder None');
+    await visit('reminder menu');
+    await phone.choose('Cancel');
+    await phone.tap('Back');
     await visit('task', /^Job/);
     await visit('subtask', /^Step/);
     await visit('chore', /^Bins/);

@@ -1,5 +1,9 @@
 export * from './household/accounts.ts';
 export * from './calendar/agenda.ts';
+export * from './calendar/event-groups.ts';
+export * from './calendar/reminders.ts';
+export * from './tasks/today.ts';
+export * from './phrases/read-line.ts';
 export * from './shopping/coupons.ts';
 export * from './time/dates.ts';
 export * from './time/repeat.ts';
@@ -46,4 +50,3 @@ export { isEmptyValue, refusalAfterRefused } from './write/unseen-work.ts';
 export { ID_IN_USE } from './write/merge.ts';
 export { AUDIENCE, DELETED, seenUpTo } from './write/history.ts';
 export * from './write/write-schema.ts';
-export * from './phrases/read-line.ts';

@@ -8,7 +8,7 @@ import {
   localDateOf,
   localMoment,
   monthGrid,
-  nextReminders,
+  eventReminders,
   occurrencesBetween,
   type Fields,
 } from '../src/index.ts';
@@ -86,14 +86,14 @@ describe.each([
 
   it('counts an all-day event’s reminder from 09:00', () => {
     const events = (['atTime', 'hour', 'day', 'none'] as const).map((reminder) => event({ reminder }));
-    const times = nextReminders(events, at('2027-06-01', '00:00')).map((reminder) => reminder.at);
+    const times = eventReminders(events, at('2027-06-01', '00:00')).map((reminder) => reminder.at);
     expect(times).toEqual([at('2027-06-09', '09:00'), at('2027-06-10', '08:00'), at('2027-06-10', '09:00')]);
   });
 });
 
 it('reminds a day before at the same time on the clock when the clocks change overnight', () => {
   vi.stubEnv('TZ', 'Europe/Berlin');
-  const [reminder] = nextReminders(
+  const [reminder] = eventReminders(
     [event({ date: '2027-03-28', startTime: '10:00', reminder: 'day' })],
     Date.UTC(2027, 2, 1),
   );
@@ -104,6 +104,6 @@ it('schedules only the nearest 64 reminders that are still to come', () => {
   const events = Array.from({ length: 100 }, (_, n) =>
     event({ date: localDateOf(new Date(2020, 0, 100 - n)), repeatYearly: true }),
   );
-  const dates = nextReminders(events, at('2027-01-01', '09:00')).map(({ date }) => date);
+  const dates = eventReminders(events, at('2027-01-01', '09:00')).map(({ date }) => date);
   expect([dates.length, dates[0], dates[1]]).toEqual([64, '2027-01-02', '2027-01-03']);
 });

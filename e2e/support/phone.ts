@@ -123,7 +123,7 @@ export class Phone {
   }
 
   tab(name: string) {
-    return this.role('tab', name).click();
+    return this.role('tab', new RegExp(`^${name}(, \\d+ due)?$`)).click();
   }
 
   async add(field: string, ...lines: string[]) {

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
@@ -11,18 +10,7 @@ type Event = Fields<'event'>;
 /** 0 is Sunday. */
 export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
-const ALL_DAY_STARTS = '09:00';
-/** iOS keeps only this many pending notifications. */
-const MAX_SCHEDULED_REMINDERS = 64;
-
 export type AgendaEntry<E, T> = { time: string | null } & ({ event: E } | { task: T });
-
-export interface DueReminder<E> {
-  event: E;
-  /** The day of the occurrence that it is for. */
-  date: string;
-  at: number;
-}
 
 /** The whole weeks that cover a month (`YYYY-MM`). */
 export function monthGrid(month: string, weekStartsOn: Weekday): string[][] {
@@ -72,25 +60,4 @@ export function agendaBetween<E extends Event, T extends Due>(
   const rank = ({ time }: AgendaEntry<E, T>): number => (time === null ? -1 : Number(time.replace(':', '')));
   for (const entries of days.values()) entries.sort((a, b) => rank(a) - rank(b));
   return days;
-}
-
-function reminderTime({ startTime, reminder }: Event, date: string): number {
-  const start = localMoment(date, startTime ?? ALL_DAY_STARTS);
-  // A day before keeps the time on the clock, also across a daylight-saving change.
-  if (reminder === 'day') return addDays(start, -1).getTime();
-  return start.getTime() - (reminder === 'hour' ? DAY_MS / 24 : 0);
-}
-
-/** The nearest reminders after `now`, in this device's zone. */
-export function nextReminders<E extends Event>(events: readonly E[], now: number): DueReminder<E>[] {
-  const today = localDateOf(now);
-  const horizon = (event: E): string => `${Math.max(yearOf(today) + 2, yearOf(event.date))}-12-31`;
-  return events
-    .filter(({ reminder }) => reminder !== 'none')
-    .flatMap((event) =>
-      occurrencesBetween(event, today, horizon(event)).map((date) => ({ event, date, at: reminderTime(event, date) })),
-    )
-    .filter(({ at }) => at > now)
-    .sort((a, b) => a.at - b.at)
-    .slice(0, MAX_SCHEDULED_REMINDERS);
 }

@@ -3,6 +3,7 @@ import { dateSchema, idSchema, patchOf, reminderSchema, requiredText, timeSchema
 import { TEXT_LIMITS } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
+import { monthGroupOf } from './event-groups.ts';
 
 export const eventFields = z.strictObject({
   title: requiredText('Title', TEXT_LIMITS.eventTitle),
@@ -31,4 +32,6 @@ export const eventRules: EntityRules<'event'> = {
     if (written.endTime) throw new Refusal(400, 'An all-day event has no end time');
     draft.derive(event, { endTime: null });
   },
+
+  groupsOf: (event) => [monthGroupOf(event)],
 };

@@ -3,8 +3,8 @@ import type { Cadence } from '../time/repeat.ts';
 import { readDay } from './day-phrases.ts';
 import { membersNamed, type NamedMember } from './name-phrases.ts';
 import { readRepeat } from './repeat-phrases.ts';
-import { isEverydayWord, leadsOnTo, mentionsAmount } from './title-words.ts';
 import { readTime, splitDayPart, type DayPart, type TimeReading } from './time-phrases.ts';
+import { isEverydayWord, leadsOnTo, mentionsAmount } from './title-words.ts';
 
 type Meaning =
   | { kind: 'day'; date: string; dayPart?: DayPart }

@@ -21,3 +21,11 @@ export function couponStatus(item: Coupon, today: string): CouponStatus | undefi
   if (daysLeft < 0) return { state: 'expired', daysLeft };
   return { state: daysLeft <= WARNING_DAYS ? 'expiring' : 'valid', daysLeft };
 }
+
+/** The coupons that are about to expire, the soonest first. */
+export function expiringCoupons<T extends Coupon>(items: readonly T[], today: string): T[] {
+  const daysLeft = (item: T): number => couponStatus(item, today)?.daysLeft ?? 0;
+  return items
+    .filter((item) => couponStatus(item, today)?.state === 'expiring')
+    .sort((a, b) => daysLeft(a) - daysLeft(b));
+}

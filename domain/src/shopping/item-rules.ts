@@ -14,6 +14,9 @@ import { TEXT_LIMITS } from '../limits.ts';
 import { followList, requireList } from '../lists/placement.ts';
 import type { EntityRules } from '../write/entity-rules.ts';
 
+/** A group of the items still to buy whose coupon has an expiry date. */
+export const DATED_COUPONS = 'datedCoupons';
+
 const PURCHASE = ['bought', 'boughtBy', 'boughtAt'];
 
 export const shoppingItemFields = z.strictObject({
@@ -83,4 +86,6 @@ export const shoppingItemRules: EntityRules<'shoppingItem'> = {
     const marked = isNewlyBought || !bought ? draft.derive(item, buyer) : item;
     if (listId !== before?.fields.listId) followList(draft, marked, requireList(draft, listId, 'shopping'));
   },
+
+  groupsOf: (item) => (item.couponExpires !== null && !item.bought ? [DATED_COUPONS] : []),
 };

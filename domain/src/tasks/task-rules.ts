@@ -27,6 +27,7 @@ import { choreFieldsOf } from './chores/settle-chore.ts';
 import { rollUpLater } from './roll-up.ts';
 import { progressOf, statusFromSubtasks } from './subtasks.ts';
 import { statusGroupsOf } from './task-groups.ts';
+import { toDoGroupsOf } from './today.ts';
 
 type Task = Stored<'task'>;
 
@@ -165,6 +166,7 @@ export const taskRules: EntityRules<'task'> = {
 
   groupsOf: (task, isBuried) => [
     ...(isBuried ? [] : statusGroupsOf(task)),
+    ...toDoGroupsOf(task),
     ...(task.dueAt !== null && task.showOnCalendar ? [CALENDAR_TASKS] : []),
   ],
   stackOf: ({ choreId, parentTaskId, doneAt }) =>

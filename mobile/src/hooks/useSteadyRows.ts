@@ -9,15 +9,19 @@ const NO_IDS: readonly string[] = [];
 
 /**
  * Rows that do not move under a finger. A ticked row also stays for as long as it is among `pinnedIds`.
- * Both arguments must be memoised, and a new one takes effect at once.
+ * The arguments must be memoised, and a new one takes effect at once.
  */
-export function useSteadyRows<Row>(build: (source: RowSource) => readonly Row[], pinnedIds = NO_IDS): SteadyState<Row> {
+export function useSteadyRows<Row>(
+  build: (source: RowSource) => readonly Row[],
+  pinnedIds = NO_IDS,
+  hidesDoneSteps = false,
+): SteadyState<Row> {
   const workspace = useWorkspace();
   // Outlasts `build`, so that expanding one row does not send off another that was just ticked.
   const [beforeTick] = useState(() => new Map<string, AnyShown>());
   const steady = useMemo(
-    () => new SteadyRows(workspace, build, beforeTick, pinnedIds),
-    [workspace, build, beforeTick, pinnedIds],
+    () => new SteadyRows(workspace, build, beforeTick, pinnedIds, hidesDoneSteps),
+    [workspace, build, beforeTick, pinnedIds, hidesDoneSteps],
   );
   useEffect(() => steady.follow(), [steady]);
   return useStore(steady.store);

@@ -1,4 +1,8 @@
-import { createBottomTabNavigator, type BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarButtonProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +13,7 @@ import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ShoppingScreen } from '../screens/shopping/ShoppingScreen';
 import { SpendingScreen } from '../screens/spending/SpendingScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { useDueCount } from '../screens/tasks/views/useDueCount';
 import { WishesScreen } from '../screens/wishes/WishesScreen';
 import type { IconName } from '../theme/icons';
 import { themedStyles, useColors } from '../theme/theme';
@@ -16,6 +21,8 @@ import { RADIUS, SIZE, SPACE, TYPE } from '../theme/tokens';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const LARGEST_COUNT = 99;
 
 const TABS: [name: keyof TabRoutes, icon: IconName, screen: ComponentType][] = [
   ['Tasks', 'check-circle', TasksScreen],
@@ -29,6 +36,7 @@ const useStyles = themedStyles((colors) => ({
   pill: { width: SIZE.field, paddingVertical: SPACE.xs, alignItems: 'center', borderRadius: RADIUS.pill },
   active: { backgroundColor: colors.fill },
   label: { ...TYPE.tag, marginTop: SPACE.xs / 2 },
+  count: { ...TYPE.tag, start: SPACE.xl, end: 'auto', backgroundColor: colors.danger, color: colors.surface },
 }));
 
 function TabIcon({ name, isActive }: { name: IconName; isActive: boolean }): ReactNode {
@@ -49,7 +57,17 @@ export function HomeTabs(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const dueCount = useDueCount();
   useNotifications();
+
+  function countOn(tab: keyof TabRoutes): BottomTabNavigationOptions {
+    if (tab !== 'Tasks' || dueCount === 0) return {};
+    return {
+      tabBarBadge: dueCount > LARGEST_COUNT ? `${LARGEST_COUNT}+` : dueCount,
+      tabBarAccessibilityLabel: `Tasks, ${dueCount} due`,
+    };
+  }
+
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -60,6 +78,7 @@ export function HomeTabs(): ReactNode {
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.count,
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: SIZE.field + SPACE.sm + bottom },
       }}
@@ -69,7 +88,7 @@ export function HomeTabs(): ReactNode {
           key={name}
           name={name}
           component={screen}
-          options={{ tabBarIcon: ({ focused }) => <TabIcon name={icon} isActive={focused} /> }}
+          options={{ ...countOn(name), tabBarIcon: ({ focused }) => <TabIcon name={icon} isActive={focused} /> }}
         />
       ))}
     </Tabs.Navigator>

@@ -2,7 +2,7 @@ import type { DueReminder, Notice, NotificationMessage } from '@couples/domain';
 import type { LocalNotification, ScheduledNotification } from '../services/local-notification';
 import { TOPIC_OF, type NotificationTopic } from '../services/preferences';
 import { formatDate, formatTime } from '../services/region';
-import type { Shown } from '../sync/view';
+import type { Shown, View } from '../sync/view';
 import type { Workspace } from '../sync/workspace';
 import { counted } from '../utils/wording';
 
@@ -52,7 +52,16 @@ export function wordMessage(
   };
 }
 
-export function wordReminder({ event, date, at }: DueReminder<Shown<'event'>>): ScheduledNotification {
-  const body = `${formatDate('day', date)}, ${event.startTime ? formatTime(event.startTime) : 'all day'}`;
-  return { title: event.title, body, at, destination: { entity: 'event', id: event.id } };
+/** It is worded long before it shows, so it never says "Today". */
+export function wordReminder(
+  view: View,
+  { subject, date, time, at }: DueReminder<Shown<'event'> | Shown<'task'>>,
+): ScheduledNotification {
+  const { entity, id, title } = subject;
+  const notification = { title, at, destination: { entity, id } };
+  const day = formatDate('day', date);
+  if (subject.entity === 'event') return { ...notification, body: `${day}, ${time ? formatTime(time) : 'all day'}` };
+  const due = time ? `Due ${day}, ${formatTime(time)}` : `Due ${day}`;
+  const parent = view.get('task', subject.parentTaskId);
+  return { ...notification, body: parent ? `${parent.title} · ${due}` : due };
 }

@@ -4,7 +4,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { upgradeDrafts, type StoredDraft } from './stored-drafts';
 
-export type NotificationTopic = 'tasks' | 'shopping' | 'wishes' | 'reminders';
+/** `reminders` are those of events. */
+export type NotificationTopic = 'tasks' | 'shopping' | 'wishes' | 'reminders' | 'taskReminders';
 
 export const TOPIC_OF: Record<NoticeKind, NotificationTopic> = {
   taskAssigned: 'tasks',
@@ -12,6 +13,8 @@ export const TOPIC_OF: Record<NoticeKind, NotificationTopic> = {
   wishClaimed: 'wishes',
   wishFulfilled: 'wishes',
 };
+
+export type TaskView = 'all' | 'mine' | 'today';
 
 const REMEMBERED_TASKS = 200;
 
@@ -22,6 +25,7 @@ interface Preferences {
   /** Parents whose done subtasks are hidden. */
   hidingDoneIds: string[];
   showsDone: boolean;
+  taskView: TaskView;
   chosenLists: { task?: string; shopping?: string };
   muted: NotificationTopic[];
   drafts: Record<string, StoredDraft>;
@@ -32,6 +36,7 @@ const DEFAULTS: Preferences = {
   expandedTaskIds: [],
   hidingDoneIds: [],
   showsDone: false,
+  taskView: 'all',
   chosenLists: {},
   muted: [],
   drafts: {},

@@ -19,13 +19,6 @@ export interface SteadyState<Row> {
 
 const NONE: ReadonlySet<never> = new Set();
 
-/** A subtask stays where it is when ticked, so it counts only where done ones are hidden. */
-function isTicked(record: AnyShown | undefined): boolean {
-  if (record?.entity !== 'task') return record?.entity === 'shoppingItem' && record.bought;
-  if (record.status === 'open') return false;
-  return record.parentTaskId === null || usePreferences.getState().hidingDoneIds.includes(record.parentTaskId);
-}
-
 function isFiledIn(record: AnyShown, group: string): boolean {
   if (containerOf({ entity: record.entity, fields: record }) === group) return true;
   const groups = findRules(record.entity)?.groupsOf?.(record as WritableShown) ?? [];
@@ -48,6 +41,7 @@ export class SteadyRows<Row> {
     /** Records as they were before a tick, by id. */
     private readonly beforeTick: Map<string, AnyShown>,
     private readonly pinnedIds: readonly string[],
+    private readonly hidesDoneSteps: boolean,
   ) {
     const rows = this.buildRows();
     this.latest = rows;
@@ -89,8 +83,16 @@ export class SteadyRows<Row> {
     return ticked.length === 0 ? others : [...others, ...(ticked as unknown as Shown<E>[])].sort(compareOrder);
   }
 
+  /** A subtask stays where it is when ticked, so it counts only where done ones are hidden. */
+  private isTicked(record: AnyShown | undefined): boolean {
+    if (record?.entity !== 'task') return record?.entity === 'shoppingItem' && record.bought;
+    if (record.status === 'open') return false;
+    if (record.parentTaskId === null || this.hidesDoneSteps) return true;
+    return usePreferences.getState().hidingDoneIds.includes(record.parentTaskId);
+  }
+
   private noteTick(before: AnyShown, after: AnyShown): void {
-    if (isTicked(before) === isTicked(after)) return;
+    if (this.isTicked(before) === this.isTicked(after)) return;
     if (!this.store.getState().rows.some((row) => row === before.id)) return;
     if (!this.beforeTick.has(before.id)) this.beforeTick.set(before.id, before);
     // A partner's tick comes with no touch, and should be seen too.
@@ -120,7 +122,8 @@ export class SteadyRows<Row> {
 
     const ticked = [...this.beforeTick.values()].filter(({ id }) => !this.pinnedIds.includes(id));
     const moved = ticked.filter(
-      (was) => isTicked(was) !== isTicked(this.workspace.view.get(was.entity, was.id) as AnyShown | undefined),
+      (was) =>
+        this.isTicked(was) !== this.isTicked(this.workspace.view.get(was.entity, was.id) as AnyShown | undefined),
     );
     this.store.setState({ leaving: new Set([...gone, ...moved.map(({ id }) => id)]) });
     this.slideTimer = setTimeout(() => {

@@ -12,14 +12,9 @@ import { StackScreen } from '../../components/layout/Screen';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { showMenu } from '../../stores/dialogs';
+import { REMINDER_NAMES } from '../../utils/reminder-wording';
 
 const DEFAULT_START = '18:00';
-const REMINDERS: Record<Reminder, string> = {
-  none: 'None',
-  atTime: 'At time',
-  hour: '1 hour before',
-  day: '1 day before',
-};
 
 type EventValues = Pick<Fields<'event'>, 'title' | 'date' | 'startTime' | 'endTime' | 'repeatYearly' | 'reminder'>;
 
@@ -44,7 +39,7 @@ export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEdito
   }
 
   function chooseReminder(): void {
-    const choices = Object.entries(REMINDERS) as [Reminder, string][];
+    const choices = Object.entries(REMINDER_NAMES) as [Reminder, string][];
     showMenu(
       'Reminder',
       choices.map(([value, label]) => ({
@@ -99,7 +94,7 @@ export function EventEditorScreen({ route: { params } }: ScreenProps<'EventEdito
             icon="bell"
             title="Reminder"
             detail={startTime === null && reminder !== 'none' ? 'Counted from 09:00' : undefined}
-            value={REMINDERS[reminder]}
+            value={REMINDER_NAMES[reminder]}
             onPress={chooseReminder}
           />
         </Card>

@@ -5,7 +5,6 @@ import { NoLists } from '../../components/lists/ListChooser';
 import { ListQuickAdd } from '../../components/lists/ListQuickAdd';
 import { useLists } from '../../hooks/useLists';
 import { useReveal } from '../../hooks/useReveal';
-import { useSteadyRows } from '../../hooks/useSteadyRows';
 import { useHousehold, useWorkspace } from '../../hooks/useWorkspace';
 import { usePreferences } from '../../services/preferences';
 import { draftKey, useDrafts } from '../../stores/drafts';
@@ -16,6 +15,9 @@ import { TaskListRow } from './components/TaskListRow';
 import { move } from './task-actions';
 import { addLinesToList } from './task-adds';
 import { buildTaskRows, landingOf, parentOfRow } from './task-rows';
+import { OverviewList } from './views/OverviewList';
+import { useViewRows } from './views/useViewRows';
+import { ViewChooser } from './views/ViewChooser';
 
 export function TasksScreen(): ReactNode {
   const workspace = useWorkspace();
@@ -25,7 +27,9 @@ export function TasksScreen(): ReactNode {
   const hidingDoneIds = usePreferences((preferences) => preferences.hidingDoneIds);
   const showsDone = usePreferences((preferences) => preferences.showsDone);
   const typedInIds = useDrafts((drafts) => expandedIds.filter((id) => draftKey(id, 'subtask') in drafts));
-  const steady = useSteadyRows(
+  const taskView = usePreferences((preferences) => preferences.taskView);
+  const steady = useViewRows(
+    taskView,
     useCallback(
       (source: RowSource) => buildTaskRows(source, { expandedIds, hidingDoneIds, typedInIds, showsDone }),
       [expandedIds, hidingDoneIds, typedInIds, showsDone],
@@ -44,25 +48,30 @@ export function TasksScreen(): ReactNode {
 
   return (
     <TabScreen footer={<ListQuickAdd kind="task" label="Add a task" add={addLinesToList} reveal={reveal} />}>
-      <DragList
-        {...steady}
-        parentOf={parentOf}
-        renderRow={renderRow}
-        onDrop={drop}
-        listProps={listProps}
-        header={isAlone ? <InviteCard heading="Invite your partner with this code" /> : undefined}
-        empty={
-          chosen ? (
-            <EmptyState
-              icon="check-circle"
-              title="No tasks yet — add the first one"
-              hint="Type it below. Open it later to split it into subtasks."
-            />
-          ) : (
-            <NoLists kind="task" />
-          )
-        }
-      />
+      <ViewChooser />
+      {taskView === 'all' ? (
+        <DragList
+          {...steady}
+          parentOf={parentOf}
+          renderRow={renderRow}
+          onDrop={drop}
+          listProps={listProps}
+          header={isAlone ? <InviteCard heading="Invite your partner with this code" /> : undefined}
+          empty={
+            chosen ? (
+              <EmptyState
+                icon="check-circle"
+                title="No tasks yet — add the first one"
+                hint="Type it below. Open it later to split it into subtasks."
+              />
+            ) : (
+              <NoLists kind="task" />
+            )
+          }
+        />
+      ) : (
+        <OverviewList {...steady} view={taskView} listProps={listProps} />
+      )}
     </TabScreen>
   );
 }

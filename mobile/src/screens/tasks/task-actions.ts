@@ -25,8 +25,9 @@ function perform(workspace: Workspace, edit: () => Applied, message?: string): v
   if (sentences.length > 0) showToast(sentences.join('. '), applied.undo);
 }
 
-export function tick(workspace: Workspace, task: Task): void {
-  const finishesAlone = task.status === 'open' && task.total === 0 && !task.parentTaskId;
+/** `isOwnRow` is for a task that does not lie inside its parent's card: its row will go, so the tick gets an Undo. */
+export function tick(workspace: Workspace, task: Task, isOwnRow = !task.parentTaskId): void {
+  const finishesAlone = task.status === 'open' && task.total === 0 && isOwnRow;
   perform(workspace, () => toggleTask(workspace, task), finishesAlone ? `Done: “${task.title}”` : undefined);
   const parent = workspace.view.get('task', task.parentTaskId ?? task.id);
   if (parent?.total && parent.status === 'open') announce(describeProgress(parent));

@@ -6,22 +6,17 @@ import { ListCard } from '../../../components/layout/Card';
 import { useRecord } from '../../../hooks/useWorkspace';
 import { formatTime } from '../../../services/region';
 import type { Shown } from '../../../sync/view';
+import { eventHours } from '../../../utils/event-wording';
 
 export type Entry = AgendaEntry<Shown<'event'>, Shown<'task'>>;
-
-function endOf({ startTime, endTime }: Shown<'event'>): string {
-  if (!startTime || !endTime) return '';
-  return ` – ${formatTime(endTime)}${endTime < startTime ? ' next day' : ''}`;
-}
 
 export function AgendaRow({ entry }: { entry: Entry }): ReactNode {
   const navigation = useNavigation();
   const parent = useRecord('task', 'task' in entry ? entry.task.parentTaskId : null);
-  const when = entry.time ? formatTime(entry.time) : 'All day';
 
   if ('event' in entry) {
     const { event } = entry;
-    const detail = `${when}${endOf(event)}${event.repeatYearly ? ' · every year' : ''}`;
+    const detail = `${eventHours(event)}${event.repeatYearly ? ' · every year' : ''}`;
     return (
       <ListCard
         icon="calendar"
@@ -34,6 +29,7 @@ export function AgendaRow({ entry }: { entry: Entry }): ReactNode {
     );
   }
   const { task } = entry;
+  const when = entry.time ? formatTime(entry.time) : 'All day';
   return (
     <ListCard
       icon={task.status === 'done' ? 'check-circle' : 'circle'}

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { Card, CardRow } from '../../../components/layout/Card';
-import { usePermission } from '../../../notifications/useNotifications';
+import { usePermission } from '../../../notifications/permission';
 import { setMuted, usePreferences, type NotificationTopic } from '../../../services/preferences';
 
 const TOPICS: [NotificationTopic, string][] = [
   ['tasks', 'Assigned tasks'],
   ['shopping', 'New shopping items'],
   ['wishes', 'Claimed and fulfilled wishes'],
+  ['taskReminders', 'Task reminders'],
   ['reminders', 'Event reminders'],
 ];
 

@@ -10,6 +10,7 @@ import { RepeatChip } from '../chores/RepeatChip';
 import { dueDateQuestion, dueTimeQuestion } from '../due-questions';
 import { useIsOverdue } from '../hooks/useIsOverdue';
 import { showAssigneeMenu, showListMenu } from '../task-menus';
+import { ReminderChip } from './ReminderChip';
 
 interface Props {
   task: Shown<'task'>;
@@ -68,6 +69,7 @@ export function TaskChips({ task }: Props): ReactNode {
       <DateChip task={task} />
       <TimeChip task={task} />
       <RepeatChip task={task} />
+      <ReminderChip task={task} />
       <ListChip task={task} />
     </ChipRow>
   );

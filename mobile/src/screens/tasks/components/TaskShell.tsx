@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/basics/Button';
 import { Label, NotePreview } from '../../../components/basics/Label';
 import { Touchable } from '../../../components/basics/Touchable';
@@ -9,32 +9,22 @@ import { CardPart, type Part } from '../../../components/layout/CardPart';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
-import { themedStyles } from '../../../theme/theme';
-import { RADIUS, SIZE, SPACE } from '../../../theme/tokens';
-import { useIsOverdue } from '../hooks/useIsOverdue';
+import { SIZE, SPACE } from '../../../theme/tokens';
 import { remove, tick } from '../task-actions';
 import { showRowMenu } from '../task-menus';
 import { DragHandle } from './DragList';
+import { OverdueStripe } from './OverdueStripe';
 import { StepDivider } from './StepDivider';
 import { SwipeToDelete } from './SwipeToDelete';
 import { TaskMeta, type MetaProps } from './TaskMeta';
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   tall: { minHeight: SIZE.field },
-  // It stops short of the card's corners, where a border would bend.
-  stripe: {
-    position: 'absolute',
-    top: RADIUS.row,
-    bottom: RADIUS.row,
-    left: 0,
-    width: 3,
-    backgroundColor: colors.danger,
-  },
   text: { alignSelf: 'stretch', paddingVertical: SPACE.sm, paddingRight: SPACE.xs },
   // Two lines fit in the height of one target.
   lightText: { paddingVertical: SPACE.xs / 2, paddingRight: 0 },
-}));
+});
 
 interface TextProps extends MetaProps {
   label?: string;
@@ -44,7 +34,6 @@ interface TextProps extends MetaProps {
 }
 
 export function TaskText({ label, isLight, onPress, ...meta }: TextProps): ReactNode {
-  const styles = useStyles();
   const { task } = meta;
   return (
     <Touchable aria-label={label} onPress={onPress} style={[layout.grow, styles.text, isLight && styles.lightText]}>
@@ -68,10 +57,8 @@ interface Props {
 
 /** What every row of a task or subtask has: a checkbox, a swipe to delete, and a handle with a menu. */
 export function TaskShell({ task, part = 'whole', children, below }: Props): ReactNode {
-  const styles = useStyles();
   const workspace = useWorkspace();
   const navigation = useNavigation();
-  const isLate = useIsOverdue(task);
   const menu = {
     label: `Move or delete ${task.title}`,
     open: () => showRowMenu(workspace, task, () => navigation.navigate('TaskDetail', { id: task.id })),
@@ -81,7 +68,7 @@ export function TaskShell({ task, part = 'whole', children, below }: Props): Rea
     <SwipeToDelete onDelete={() => remove(workspace, task)}>
       <CardPart part={part} testID={task.parentTaskId ? 'subtask' : 'task'}>
         {part === 'middle' && <StepDivider />}
-        {isLate && <View testID="overdue-stripe" style={styles.stripe} />}
+        <OverdueStripe task={task} />
         <View style={[styles.line, part !== 'middle' && styles.tall]}>
           <Checkbox label={task.title} isTicked={task.status === 'done'} onToggle={() => tick(workspace, task)} />
           {children}
