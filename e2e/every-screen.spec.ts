@@ -129,6 +129,9 @@ for (const { width, colorScheme, textScale } of SETTINGS) {
       await phone.role('radio', view).click();
       await visit(view.toLowerCase());
     }
+    await phone.field('Add a task').fill('Bins every 2 weeks on mon and thu from 1 Feb 7pm @wolf');
+    await visit('phrases');
+    await phone.field('Add a task').fill('');
     await phone.role('radio', 'All').click();
     await phone.tap(/^Job/);
     await phone.tap('Reminder None');

@@ -118,6 +118,18 @@ test('Today follows the partner’s edits and the clock, and forgets a list that
   await expect(tasksTab(ben)).toHaveAccessibleName('Tasks');
 });
 
+test('a task added in Today or Mine lands there, or says where it went', async ({ ana }) => {
+  await show(ana, 'Today');
+  await ana.add('Add a task', 'Hoover', 'Passport in 3 months');
+  await expect(ana.toast).toContainText('Added to “To do”');
+  await expectOutline(ana, ['Due today (1)', 'Hoover']);
+  await show(ana, 'Mine');
+  await ana.add('Add a task', 'Iron', 'Mow @ben');
+  await expectOutline(ana, ['To do (1)', 'Iron']);
+  await show(ana, 'All');
+  await expect.poll(() => ana.titles('task')).toEqual(['Hoover', 'Passport', 'Iron', 'Mow']);
+});
+
 test('a reminder reaches the assignee, or everyone, and opens its task', async ({ ana, ben, home }) => {
   await home.a.create('tasks', { listId: home.toDo, title: 'Bins', assigneeId: home.b.id, ...dueOnThe(7, '12:00') });
   await home.a.create('tasks', { listId: home.toDo, title: 'Vote', ...dueOnThe(7, '11:30') });

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { describeIssue, isBlank } from '../field-schemas.ts';
 import { LIMITS } from '../limits.ts';
+import type { Edits } from '../records.ts';
 import { Refusal } from '../refusal.ts';
 
 /** One thing to add, typed or pasted. */
@@ -12,6 +13,8 @@ export interface OutlineLine {
   isDone: boolean;
   /** It belongs to the last line before it that is not nested. Deeper levels count as this one. */
   isNested: boolean;
+  /** What a task made from it starts with, such as a date that was typed after its title. */
+  taskFields?: Edits<'task'>;
 }
 
 interface RawLine {

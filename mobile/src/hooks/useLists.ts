@@ -1,7 +1,7 @@
 import type { ListKind } from '@couples/domain';
 import { useCallback } from 'react';
 import { chooseList, usePreferences } from '../services/preferences';
-import { allDrafts, newDraft, putDraft, textOf, useDrafts } from '../stores/drafts';
+import { redirectDraft, textOf, useDrafts } from '../stores/drafts';
 import type { Shown, View } from '../sync/view';
 import { listsOf } from '../utils/lists';
 import { useViewList, useWorkspace } from './useWorkspace';
@@ -22,8 +22,7 @@ export function useLists(kind: ListKind): Lists {
 
   const choose = useCallback(
     (id: string): void => {
-      const text = textOf(allDrafts()[kind]);
-      if (text !== '') putDraft(kind, newDraft(workspace, { target: { entity: 'list', id }, saved: '' }, text));
+      redirectDraft(workspace, kind, { entity: 'list', id });
       chooseList(kind, id);
     },
     [workspace, kind],

@@ -8,6 +8,7 @@ import {
   dropDraft,
   newDraft,
   putDraft,
+  redirectDraft,
   textOf,
   useDrafts,
   type FieldDraft,
@@ -16,6 +17,7 @@ import { showToast } from '../stores/toasts';
 import type { Glance } from '../sync/glance';
 import type { Workspace } from '../sync/workspace';
 import { hasLineBreak, readChange, type Selection } from '../utils/pasted-text';
+import { readDraft } from './usePhrases';
 import { useSyncState, useWorkspace } from './useWorkspace';
 
 /** The list or task that a quick add adds to. */
@@ -110,7 +112,10 @@ export function useQuickAdd({ draftKey: key, place, onAdd }: QuickAddOptions): Q
   }
 
   function addTyped(text: string, glance: Glance | undefined): void {
-    if (text.trim() !== '') onAdd(plainLines([text]), glance);
+    if (text.trim() === '') return;
+    const taskFields = readDraft(workspace, allDrafts()[key])?.fields;
+    const lines = plainLines([taskFields?.title ?? text]).map((line) => ({ ...line, taskFields }));
+    onAdd(lines, glance);
   }
 
   function submit(): void {
@@ -140,7 +145,7 @@ export function useQuickAdd({ draftKey: key, place, onAdd }: QuickAddOptions): Q
     },
     submit,
     submitAnyway() {
-      beginHere(textOf(allDrafts()[key]));
+      if (place) redirectDraft(workspace, key, { entity: place.entity, id: place.id });
       submit();
     },
     leave: () => dropIfEmpty(key),

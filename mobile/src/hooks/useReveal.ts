@@ -11,7 +11,7 @@ export interface Reveal<Row> {
     ref: RefObject<FlatList<Row> | null>;
     onScrollToIndexFailed: FlatListProps<Row>['onScrollToIndexFailed'];
   };
-  /** Scrolls a row that has just been added into view, or calls `onTooFar`. */
+  /** Scrolls a row that has just been added into view, or calls `onTooFar` if it is far off or not among the rows. */
   reveal: (row: Row | undefined, onTooFar?: () => void) => void;
 }
 
@@ -29,8 +29,8 @@ export function useReveal<Row>(rows: readonly Row[]): Reveal<Row> {
     if (row === undefined) return;
     const timer = setTimeout(() => {
       const index = latestRows.current.indexOf(row);
-      if (index >= 0)
-        ref.current?.scrollToIndex({ index, viewPosition: 0.7, animated: !useMotion.getState().isReduced });
+      if (index < 0) onTooFar?.();
+      else ref.current?.scrollToIndex({ index, viewPosition: 0.7, animated: !useMotion.getState().isReduced });
     }, LAYOUT_MS);
     wanted.current = { row, onTooFar, timer };
   }, []);

@@ -22,6 +22,8 @@ export interface StoredDraft {
   replaces?: number;
   /** It has given way to a newer value, and is saved only if the user asks for it. */
   isSetAside?: boolean;
+  /** The phrases in a quick add's text that are to stay in the title. */
+  keptAsText?: string[];
 }
 
 const ITEM_FIELDS = ['name', 'quantity', 'couponText', 'couponSaving'];

@@ -68,6 +68,13 @@ export function newDraft(
   return { ...draft, target, glance: workspace.glance(target.id), isPrivate: workspace.view.isPrivate(target.id) };
 }
 
+/** Sends a quick add's text to a place, as if its typing had begun there now. */
+export function redirectDraft(workspace: Workspace, key: string, target: DraftTarget): void {
+  const draft = allDrafts()[key];
+  if (!draft || textOf(draft) === '') return;
+  putDraft(key, { ...newDraft(workspace, { target, saved: '' }, draft.value), keptAsText: draft.keptAsText });
+}
+
 /** More typing. If the place has turned private meanwhile, so does the draft. */
 export function continueDraft(workspace: Workspace, draft: FieldDraft, value: DraftValue): FieldDraft {
   const { target, isPrivate } = draft;

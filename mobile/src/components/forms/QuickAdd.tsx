@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
+import { toggleKeptAsText, usePhrases } from '../../hooks/usePhrases';
 import { useQuickAdd, type QuickAddOptions } from '../../hooks/useQuickAdd';
 import { useView } from '../../hooks/useWorkspace';
 import { useSubmitOnReturn } from '../../services/web-quirks';
@@ -9,9 +10,12 @@ import { RADIUS, SIZE } from '../../theme/tokens';
 import { Button, IconButton } from '../basics/Button';
 import { Label, Problem } from '../basics/Label';
 import { Input } from './Field';
+import { PhraseChips } from './PhraseChips';
 
 interface Props extends QuickAddOptions {
   label: string;
+  /** What the empty field says, if that is more than its label. */
+  prompt?: string;
   /** Shown while there is text. */
   hint?: string;
   /** Drawn as the last line of a card. */
@@ -24,11 +28,12 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 /** Return adds and keeps the cursor. The field is multi-line so that a paste keeps its lines, and adds each. */
-export function QuickAdd({ label, hint, isBare = false, ...options }: Props): ReactNode {
+export function QuickAdd({ label, prompt = label, hint, isBare = false, ...options }: Props): ReactNode {
   const styles = useStyles();
   const { place } = options;
   const { text, problem, warning, type, select, submit, submitAnyway, leave } = useQuickAdd(options);
   const isPrivate = useView((view) => place !== undefined && view.isPrivate(place.id));
+  const line = usePhrases(options.draftKey);
   const input = useRef<TextInput>(null);
   const submitOnReturn = useSubmitOnReturn(submit);
 
@@ -44,11 +49,20 @@ export function QuickAdd({ label, hint, isBare = false, ...options }: Props): Re
           onPress={submitAnyway}
         />
       ) : null}
+      {line ? (
+        <PhraseChips
+          line={line}
+          onToggle={(phrase) => {
+            toggleKeptAsText(options.draftKey, phrase);
+            input.current?.focus();
+          }}
+        />
+      ) : null}
       <View style={layout.row}>
         <Input
           ref={input}
           label={label}
-          placeholder={label}
+          placeholder={prompt}
           value={text}
           problem={warning ?? problem}
           onChangeText={type}

@@ -15,13 +15,14 @@ import { ListChooser } from './ListChooser';
 interface Props {
   kind: ListKind;
   label: string;
+  prompt?: string;
   /** Adds all of the lines, or throws a Refusal. */
   add: (workspace: Workspace, listId: string, lines: OutlineLine[], glance?: Glance) => Added;
   reveal: Reveal<string>['reveal'];
 }
 
 /** A tab's footer: which list to add to, and the field that adds to it. */
-export function ListQuickAdd({ kind, label, add, reveal }: Props): ReactNode {
+export function ListQuickAdd({ kind, label, prompt, add, reveal }: Props): ReactNode {
   const workspace = useWorkspace();
   const { chosen: list, choose } = useLists(kind);
   const hasCurrent = useSyncState((state) => state.hasCurrent);
@@ -46,7 +47,7 @@ export function ListQuickAdd({ kind, label, add, reveal }: Props): ReactNode {
   return (
     <>
       <ListChooser kind={kind} />
-      {(list || hasText) && <QuickAdd label={label} draftKey={kind} place={list} onAdd={onAdd} />}
+      {(list || hasText) && <QuickAdd label={label} prompt={prompt} draftKey={kind} place={list} onAdd={onAdd} />}
     </>
   );
 }

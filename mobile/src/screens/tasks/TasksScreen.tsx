@@ -2,7 +2,6 @@ import { useCallback, type ReactNode } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { TabScreen } from '../../components/layout/Screen';
 import { NoLists } from '../../components/lists/ListChooser';
-import { ListQuickAdd } from '../../components/lists/ListQuickAdd';
 import { useLists } from '../../hooks/useLists';
 import { useReveal } from '../../hooks/useReveal';
 import { useHousehold, useWorkspace } from '../../hooks/useWorkspace';
@@ -13,8 +12,8 @@ import { InviteCard } from '../household/components/InviteCard';
 import { DragList } from './components/DragList';
 import { TaskListRow } from './components/TaskListRow';
 import { move } from './task-actions';
-import { addLinesToList } from './task-adds';
 import { buildTaskRows, landingOf, parentOfRow } from './task-rows';
+import { AddTask } from './views/AddTask';
 import { OverviewList } from './views/OverviewList';
 import { useViewRows } from './views/useViewRows';
 import { ViewChooser } from './views/ViewChooser';
@@ -47,7 +46,7 @@ export function TasksScreen(): ReactNode {
   }
 
   return (
-    <TabScreen footer={<ListQuickAdd kind="task" label="Add a task" add={addLinesToList} reveal={reveal} />}>
+    <TabScreen footer={<AddTask reveal={reveal} />}>
       <ViewChooser />
       {taskView === 'all' ? (
         <DragList

@@ -66,9 +66,10 @@ export function createTasks(workspace: Workspace, place: Place, tasks: readonly 
 export function addLines(workspace: Workspace, place: Place, lines: readonly OutlineLine[], glance?: Glance): Added {
   checkLines(lines, taskFields.shape.title);
   const tasks: NewTask[] = [];
-  for (const { text, isDone, isNested } of lines) {
-    const fields: Edits<'task'> = isDone ? { title: text, status: 'done' } : { title: text };
-    const parent = isNested && !place.parentTaskId ? tasks.at(-1) : undefined;
+  for (const line of lines) {
+    const fields: Edits<'task'> = { ...line.taskFields, title: line.text };
+    if (line.isDone) fields.status = 'done';
+    const parent = line.isNested && !place.parentTaskId ? tasks.at(-1) : undefined;
     if (parent) parent.steps.push(fields);
     else tasks.push({ fields, steps: [] });
   }
