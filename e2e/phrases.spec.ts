@@ -30,7 +30,7 @@ test('a tapped chip keeps its words as text, across a restart and for that line 
   await ana.tap('For Ana Lee. Keep as text');
   await ana.tap('“@me” stays as text. Use it');
   await ana.page.reload();
-  await expect(chips(ana)).toContainText(['“friday”', 'Ana Lee']);
+  await expect(chips(ana)).toContainText(['“Friday”', 'Ana Lee']);
   await ana.tap('Add');
   await ana.add('Add a task', 'Swim Friday');
   await ana.settled();

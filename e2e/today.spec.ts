@@ -130,6 +130,25 @@ test('a task added in Today or Mine lands there, or says where it went', async (
   await expect.poll(() => ana.titles('task')).toEqual(['Hoover', 'Passport', 'Iron', 'Mow']);
 });
 
+test('a chore that both tick in Today moves on once, with its reminder', async ({ ana, ben, home }) => {
+  for (const phone of [ana, ben]) await show(phone, 'Today');
+  await ana.add('Add a task', 'Feed the cat every day at 6pm');
+  await expect(rowOf(ben, 'Feed the cat')).toContainText('18:00 · Every day');
+  await home.a.patch('tasks', (await home.a.all('task'))[0].id, { reminder: 'hour' });
+  await ben.goOffline();
+  for (const phone of [ana, ben]) await phone.checkbox('Feed the cat').click();
+  await ben.goOnline();
+  for (const phone of [ana, ben]) {
+    await expectOutline(phone, ['Next 7 days (1)', 'Feed the cat']);
+    await expect(tasksTab(phone)).toHaveAccessibleName('Tasks');
+  }
+  await ben.page.clock.fastForward('30:00:00');
+  await ben.page.clock.runFor(1000);
+  await expect(ben.page.getByRole('alert')).toBeHidden();
+  await ben.page.clock.fastForward('01:00:00');
+  await expect(ben.page.getByRole('alert')).toContainText('Feed the catDue Fri 8 Jan, 18:00');
+});
+
 test('a reminder reaches the assignee, or everyone, and opens its task', async ({ ana, ben, home }) => {
   await home.a.create('tasks', { listId: home.toDo, title: 'Bins', assigneeId: home.b.id, ...dueOnThe(7, '12:00') });
   await home.a.create('tasks', { listId: home.toDo, title: 'Vote', ...dueOnThe(7, '11:30') });

@@ -44,7 +44,8 @@ it.each(
     '2027-01-07 23:59': 'by midnight',
     '2027-01-08 00:00': '12am',
     '2027-01-08 06:00': 'tomorrow morning at 6|at 6 tomorrow morning|06:00',
-    '2027-01-08 09:00': '9am|tomorrow 9 AM|at 9 tomorrow|tomorrow at 9|tomorrow morning|tomorrow,  9am|tomorrow @ 9',
+    '2027-01-08 09:00':
+      '9am|tomorrow 9 AM|at 9 tomorrow|tomorrow at 9|tomorrow morning|tomorrow,  9am|tomorrow @ 9|fri - 9am',
     '2027-01-08 09:30': 'tomorrow 9.30|9.30 tomorrow|9.30am|tomorrow at 9:30|friday 9h30',
     '2027-01-08 19:00': 'tomorrow at 19|Friday evening at 7|fri 7pm',
     '2027-01-09 10:00': 'sat 10am|10.00 Sat',
@@ -98,7 +99,8 @@ Email sam@example.com|Follow @plumbers|Work @home|Dinner with @Sam|Meet @|Plan M
 Tomorrow|Every Tuesday|tomorrow 9am|@Sam|Next week|Date night|Coffee morning|Weekly shop|Check every window|Try every other
 Gym Monday Friday|Gym Monday and Friday|Shop is open 9am to 5pm|Pay invoice 3 Jan|Receipt 28 Dec|Taxes April 2027|Meet 31 Feb
 File letter 5 March 2020|Call 0800 123 456|Call 25:00|Call 13am|Bins every 0 days|Bins every second Tuesday|Is it Friday?
-Buy 9 V battery|Fuse 13 amp|Tomorrow's lunch|Pack for the weekend|Print "Friday"|Run 1h30|Fix constructor|Swim 15/1|買い物`;
+Buy 9 V battery|Fuse 13 amp|Tomorrow's lunch|Pack for the weekend|Print "Friday"|Run 1h30|Fix constructor|Swim 15/1|買い物
+Dentist 15/1 9am|Friday dentist at 5|Tomorrow call Mum 6pm|Invoice 3 Jan 9am|Open 9am - 5pm|Parking Mon - Fri`;
 
 it.each(ORDINARY.split(/[|\n]/))('leaves “%s” as typed', (title) => {
   const { fields, phrases } = read(title);
@@ -170,7 +172,7 @@ it('loses no word and makes a valid task, whatever is typed', () => {
   const check = (words: string[]) => {
     const line = words.join(' ');
     const { fields, phrases } = read(line);
-    const used = phrases.filter(({ isUsed }) => isUsed).map(({ start, end }) => line.slice(start, end));
+    const used = phrases.filter(({ isUsed }) => isUsed).map(({ typed }) => typed);
     expect([fields.title, ...used].join(' ').split(' ').sort()).toEqual([...words].sort());
     expect(taskFields.partial().safeParse({ ...fields, assigneeId: null }).error).toBeUndefined();
   };

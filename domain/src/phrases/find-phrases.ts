@@ -4,7 +4,7 @@ import { readDay } from './day-phrases.ts';
 import { membersNamed, type NamedMember } from './name-phrases.ts';
 import { readRepeat } from './repeat-phrases.ts';
 import { readTime, splitDayPart, type DayPart, type TimeReading } from './time-phrases.ts';
-import { isEverydayWord, leadsOnTo, mentionsAmount } from './title-words.ts';
+import { isEverydayWord, leadsOnTo, mentionsAmount, mentionsDay } from './title-words.ts';
 
 type Meaning =
   | { kind: 'day'; date: string; dayPart?: DayPart }
@@ -35,7 +35,8 @@ interface Word {
 const LONGEST_PHRASE = 12;
 
 function wordsOf(line: string): Word[] {
-  return [...line.matchAll(/[^\s,]+/g)].map(({ 0: typed, index }) => ({
+  const matches = [...line.matchAll(/[^\s,]+/g)].filter(([typed]) => !/^[–—-]$/.test(typed));
+  return matches.map(({ 0: typed, index }) => ({
     plain: typed.toLowerCase().replace(/[.;!]{1,3}$/, ''),
     start: index,
     end: index + typed.length,
@@ -94,7 +95,7 @@ function isDoubtful(phrase: Phrase, all: readonly Phrase[], title: string): bool
   const has = (...kinds: Phrase['kind'][]): boolean => all.some(({ kind }) => kinds.includes(kind));
   if (phrase.kind === 'time') {
     if (/\d$/.test(phrase.words) && !phrase.words.includes(':') && mentionsAmount(title, phrase.words)) return true;
-    return phrase.mayBeNumber && !has('day', 'repeat');
+    return (phrase.mayBeNumber || mentionsDay(title)) && !has('day', 'repeat');
   }
   if (phrase.kind !== 'day') return false;
   if (phrase.words.startsWith('from ')) return !has('repeat');

@@ -18,7 +18,7 @@ export interface LineContext extends Omit<PhraseContext, 'today'> {
 /** Why a phrase cannot set its field. */
 export type Obstacle = 'severalMembers' | 'privateList' | 'subtaskRepeat';
 
-export type ReadPhrase = Phrase & { isUsed: boolean; obstacle?: Obstacle };
+export type ReadPhrase = Phrase & { typed: string; isUsed: boolean; obstacle?: Obstacle };
 
 export interface ReadLine {
   /** The title, and whatever the phrases set. */
@@ -49,7 +49,7 @@ function titleWithout(line: string, phrases: readonly ReadPhrase[]): string {
     .trimEnd()
     .replace(/(\S)(?:[,;:]| [,–—-])$/, '$1');
   const kept = phrases.filter(({ isUsed, start }) => !isUsed && start > firstUsed.start);
-  return [opening, ...kept.map(({ start, end }) => line.slice(start, end))].join(' ');
+  return [opening, ...kept.map(({ typed }) => typed)].join(' ');
 }
 
 /** What is left open, such as the day of "9am" or the half of the day of "at 9", is the nearest that is still to come. */
@@ -84,7 +84,8 @@ export function readLine(line: string, context: LineContext): ReadLine {
   const found = findPhrases(line, { ...context, today: localDateOf(now) });
   const phrases = found.map((phrase): ReadPhrase => {
     const obstacle = obstacleTo(phrase, context);
-    return { ...phrase, obstacle, isUsed: !obstacle && !keptAsText.includes(phrase.words) };
+    const typed = line.slice(phrase.start, phrase.end);
+    return { ...phrase, typed, obstacle, isUsed: !obstacle && !keptAsText.includes(phrase.words) };
   });
   const used = phrases.filter(({ isUsed }) => isUsed);
   const moment = momentOf(used, now);

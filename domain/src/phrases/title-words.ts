@@ -1,3 +1,5 @@
+import { monthNamed, weekdayNamed } from './words.ts';
+
 // What tells an ordinary title from one that ends with a phrase.
 
 function wordSet(...lines: string[]): ReadonlySet<string> {
@@ -39,6 +41,18 @@ export function mentionsAmount(title: string, number: string): boolean {
   if (!/^\d/.test(number)) return SETTING.test(title);
   const words = title.toLowerCase().split(/\s+/);
   return words.some((word) => PAYING.has(word));
+}
+
+/** Then a time alone, as in "Dentist 15/1 9am", would be given the wrong day. */
+export function mentionsDay(title: string): boolean {
+  const words = title.toLowerCase().split(/[\s,:]+/);
+  const hasNumber = /\d/.test(title);
+  return words.some(
+    (word) =>
+      /^(?:tomorrow|\d\d?\/\d\d?(?:\/\d+)?)$/.test(word) ||
+      (weekdayNamed(word) !== undefined && !isEverydayWord(word)) ||
+      (monthNamed(word) !== undefined && hasNumber),
+  );
 }
 
 /** Whether a title needs the words after it to be whole. Both are as typed. */

@@ -1,5 +1,5 @@
 import { readLine, type ReadLine, type ReadPhrase } from '@couples/domain';
-import { REGION } from '../services/region';
+import { OWN_WEEK_START } from '../services/region';
 import { allDrafts, putDraft, textOf, useDrafts, type FieldDraft } from '../stores/drafts';
 import type { Workspace } from '../sync/workspace';
 import { activeMembers } from '../utils/members';
@@ -17,7 +17,7 @@ export function readDraft({ view, identity }: Workspace, draft: FieldDraft | und
     now: useNow.getState(),
     members: activeMembers(view),
     userId: identity.userId,
-    weekStart: REGION.weekStartsOn || 7,
+    weekStart: OWN_WEEK_START,
     isSubtask: entity === 'task',
     isPrivate: view.isPrivate(id),
     keptAsText: draft.keptAsText ?? [],

@@ -13,6 +13,9 @@ export const REGION = {
   uses24HourClock: uses24HourClock(locale),
 };
 
+/** As a repeat counts weekdays: 1 to 7, from Monday. */
+export const OWN_WEEK_START = REGION.weekStartsOn || 7;
+
 const DATE_STYLES = {
   day: { weekday: 'short', day: 'numeric', month: 'short' },
   dayAndMonth: { day: 'numeric', month: 'short' },

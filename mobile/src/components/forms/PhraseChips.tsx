@@ -62,7 +62,7 @@ function PhraseChip({ phrase, line, onToggle }: Props & { phrase: ReadPhrase }):
   const styles = useStyles();
   const { icon, name } = KINDS[phrase.kind];
   const { isUsed } = phrase;
-  const text = isUsed ? meaningOf(phrase, line) : `“${phrase.words}”`;
+  const text = isUsed ? meaningOf(phrase, line) : `“${phrase.typed}”`;
   const tone = isUsed ? 'onNotice' : 'muted';
   return (
     <Touchable

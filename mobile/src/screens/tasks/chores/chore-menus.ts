@@ -1,5 +1,5 @@
 import { changedFields, duePartsInZone, weekdayOf, type Cadence, type Edits } from '@couples/domain';
-import { REGION } from '../../../services/region';
+import { OWN_WEEK_START } from '../../../services/region';
 import { showMenu, type Choice } from '../../../stores/dialogs';
 import { shelveDrafts } from '../../../stores/draft-watch';
 import { attempt, attemptWithUndo, showToast } from '../../../stores/toasts';
@@ -22,7 +22,6 @@ const USUAL_CADENCES: Pick<Cadence, 'every' | 'unit'>[] = [
   { every: 1, unit: 'year' },
 ];
 
-export const OWN_WEEK_START = REGION.weekStartsOn || 7;
 export const TURNS_HINT = 'Each round goes to the next person';
 
 /** The round that makes the next one when it is finished. */

@@ -5,12 +5,13 @@ import {
   DATED_COUPONS,
   DAYS_IN_GLANCE,
   daysAfter,
+  dueThrough,
   eventGroupsBetween,
   expiringCoupons,
   leftOver,
   OPEN_DATED_TASKS,
   openTasksGroup,
-  dueThrough,
+  responsibleFor,
 } from '@couples/domain';
 import type { Shown, View } from '../../../sync/view';
 import { listsOf } from '../../../utils/lists';
@@ -81,4 +82,12 @@ export function buildMineRows(view: Source, userId: string): string[] {
     ];
     return section(list.id, idsOf(inListOrder(view, mine)));
   });
+}
+
+/** The tasks and subtasks that are due today or overdue, and not someone else's. */
+export function idsDueFor(view: Source, userId: string, today: string): string[] {
+  return dueThrough(view.within('task', OPEN_DATED_TASKS), today)
+    .filter(({ id }) => view.get('task', id))
+    .filter((task) => (responsibleFor(task, view.get('task', task.parentTaskId)) ?? userId) === userId)
+    .map(({ id }) => id);
 }
