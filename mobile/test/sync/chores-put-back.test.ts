@@ -6,7 +6,7 @@ import { createRecord, deleteRecords, patchRecords } from '../../src/sync/edits'
 import { backUp } from './support/backups';
 import { assertChoreRules } from './support/chore-rules';
 import { tasksOf } from './support/contents';
-import { twoPhones } from './support/two-phones';
+import { server, twoPhones } from './support/two-phones';
 
 type Phone = Awaited<ReturnType<typeof twoPhones>>['a'];
 
@@ -62,7 +62,7 @@ it.each(SEEDS)('brings a chore back as it was, from both phones and in any order
     }
   }
   await live(3);
-  const goBack = await backUp();
+  const goBack = await backUp(server);
   await live(10);
   const asItWas = tasksOn(a);
   await goBack();
@@ -89,7 +89,7 @@ it.each(SEEDS)('brings a chore back as it was, from both phones and in any order
 
 it('leaves one open round when the old one was finished again before the copies came', async () => {
   const { a, b, wait, putBack } = await withChore();
-  const goBack = await backUp();
+  const goBack = await backUp(server);
   deleteRecords(a.workspace, 'task', [a.task('One').id]);
   for (let time = 0; time < 2; time++) finish(a);
   await wait();
@@ -106,7 +106,7 @@ it('leaves one open round when the old one was finished again before the copies 
 
 it.each(['Rent', 'Two'])('gives a lost rule to the next round when %s has been ticked since', async (title) => {
   const { a, b, wait, putBack } = await withChore();
-  const goBack = await backUp();
+  const goBack = await backUp(server);
   editChore(a.workspace, round(a).id, { repeat: { ...MONTHLY, every: 2 } });
   a.toggle('One');
   await wait();
@@ -122,7 +122,7 @@ it('puts an Undo back without stopping the chore', async () => {
   const { a, b, wait, putBack } = await withChore();
   const tick = finish(a);
   await wait();
-  const goBack = await backUp();
+  const goBack = await backUp(server);
   tick.undo();
   await wait();
   const asItWas = tasksOn(a);
@@ -137,7 +137,7 @@ it('puts an Undo back without stopping the chore', async () => {
 
 it('does not revive a chore that was finished and then stopped', async () => {
   const { a, b, wait, putBack } = await withChore();
-  const goBack = await backUp();
+  const goBack = await backUp(server);
   finish(a);
   stopChore(a.workspace, round(a).id);
   await wait();

@@ -24,7 +24,7 @@ describe.each(['restore', 'snapshot'] as const)('after a %s', (how) => {
     const { a, b, wait, groceries } = await twoPhones();
     const [edited, doomed] = a.add('Edited', 'Doomed');
     await wait();
-    const goBack = await backUp();
+    const goBack = await backUp(server);
     a.add('Job');
     a.addSteps('Job', 'One', 'Two');
     await wait();
@@ -60,7 +60,7 @@ describe.each(['restore', 'snapshot'] as const)('after a %s', (how) => {
     const { a, b, wait } = await twoPhones();
     const [id] = a.add('Old');
     await wait();
-    const goBack = await backUp();
+    const goBack = await backUp(server);
     patchRecords(a.workspace, 'task', [id], { title: 'Lost', dueAt: 5 });
     await wait();
     await a.goOffline();
@@ -81,7 +81,7 @@ it('notices a snapshot even after a wrong clock has moved the feed into the futu
   world.now += 365 * DAY_MS;
   await a.client.create('tasks', { listId: toDo, title: 'Future' }, { editedAt: 1 });
   world.now -= 365 * DAY_MS;
-  const goBack = await backUp();
+  const goBack = await backUp(server);
   a.add('Lost');
   await wait();
   await a.goOffline();
@@ -100,7 +100,7 @@ it('makes private again, unasked, what went private since, and shares nothing', 
   addToList(a.workspace, shown, ['Was private']);
   const [moved] = a.add('Moved');
   await wait();
-  const goBack = await backUp();
+  const goBack = await backUp(server);
   patchRecords(a.workspace, 'list', [hidden], { shared: false });
   patchRecords(a.workspace, 'list', [shown], { shared: true });
   const listId = createRecord(a.workspace, 'list', { kind: 'task', name: 'Mine', shared: false });
@@ -121,7 +121,7 @@ it('makes private again, unasked, what went private since, and shares nothing', 
 
 it('leaves a partner’s check-ins and steps to their phone, and points until both have taken theirs', async () => {
   const { a, b, wait } = await twoPhones();
-  const goBack = await backUp();
+  const goBack = await backUp(server);
   createRecord(b.workspace, 'checkIn', { amount: 42.5, currency: 'EUR' });
   const wish = createRecord(a.workspace, 'wish', { title: 'Tea', points: 5 });
   for (const [phone, step] of [
@@ -167,7 +167,7 @@ it.each(['sessionLost', 'membershipLost'])(
     const { a, hold, wait, household } = await twoPhones();
     const early = await server.user('Cy');
     if (stranded === 'sessionLost') await early.join(household.inviteCode);
-    const goBack = await backUp();
+    const goBack = await backUp(server);
     const client = stranded === 'sessionLost' ? await server.session(early.id) : early;
     await client.join(household.inviteCode);
     const c = await hold(client);
@@ -195,7 +195,7 @@ it.each(['sessionLost', 'membershipLost'])(
 );
 
 it('keeps its copy on another installation, and both partners bring theirs over without duplicates', async () => {
-  const goBack = await backUp();
+  const goBack = await backUp(server);
   const { a, b, hold, wait, groceries } = await twoPhones();
   const [job] = a.add('Job', 'Finished');
   a.addSteps('Job', 'One', 'Two');

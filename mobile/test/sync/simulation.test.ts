@@ -1,4 +1,4 @@
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../../../backend/test/support/server.ts';
 import { simulate } from './simulation/simulate';
 import type { Sabotage } from './simulation/stage';
@@ -9,10 +9,10 @@ const seeds = Array.from({ length: last - first + 1 }, (_, index) => first + ind
 
 // Always in memory: the simulation relies on the server having finished when it answers a ping.
 const freshServer = () => startTestServer({}, null);
-const server = await freshServer();
-afterAll(server.stop);
 
 it.each(seeds)('keeps every promise through faults (replay with SEEDS=%i npm run simulate)', async (seed) => {
+  const server = await freshServer();
+  onTestFinished(server.stop);
   expect((await simulate(server, seed)).length).toBeGreaterThan(10);
 });
 

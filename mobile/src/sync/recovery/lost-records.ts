@@ -4,6 +4,7 @@ import {
   isWritable,
   Refusal,
   rulesOf,
+  valueOf,
   type Edits,
   type LostStretch,
   type RecordEdit,
@@ -24,6 +25,8 @@ export interface LostRecord {
 export interface PutBack {
   lost: LostRecord;
   write: Write;
+  /** What it would change, as text to compare. */
+  effect: string;
 }
 
 /** What putting back would come to. Records that are back already are in neither list. */
@@ -58,8 +61,10 @@ function writeFor({ id, at, copy }: LostRecord, overlay: Overlay, base: Write['b
   return { ...envelope, op: 'patch', entity: record.entity, fields: { deleted: true } };
 }
 
-function isChange({ before, after }: RecordEdit): boolean {
-  return before?.state !== after.state || changedFields(before.fields, after.fields).length > 0;
+function effectOf({ before, after }: RecordEdit): string {
+  const changed = changedFields(before?.fields ?? {}, after.fields);
+  if (before?.state === after.state && changed.length === 0) return '';
+  return JSON.stringify([after.id, after.state, before && changed.map((name) => [name, valueOf(after, name)])]);
 }
 
 /** Whether something that only a command can set still differs, such as a step that is another member's to take. */
@@ -84,7 +89,8 @@ export function planFor(records: readonly LostRecord[], shown: Overlay, base: Wr
     const trial = overlay.tryOut({ key: lost.id, write, turn: 0 });
     if (trial instanceof Refusal) return [lost];
     overlay.commit(trial);
-    if (trial.edits.some(isChange)) plan.ready.push({ lost, write });
+    const effect = trial.edits.map(effectOf).join('');
+    if (effect) plan.ready.push({ lost, write, effect });
     if (awaitsAnother(lost, overlay)) plan.left.push(lost);
     return [];
   }

@@ -30,6 +30,7 @@ export class Recovery {
   private readonly prefix: string;
   private readonly storage: KeyValueStorage;
   private readonly timer: Timer;
+  private readonly sentEffects = new Set<string>();
   private saved: Loss | undefined;
 
   constructor(
@@ -57,6 +58,7 @@ export class Recovery {
     const byId = new Map([...(this.loss?.records ?? []), ...loss.records].map((record) => [record.id, record]));
     this.setLoss({ ...loss, records: [...byId.values()] });
     this.hasHidden = false;
+    this.sentEffects.clear();
     await this.save();
   }
 
@@ -111,7 +113,13 @@ export class Recovery {
 
   private plan(records: readonly LostRecord[]): Plan {
     const { copy, editor } = this.parts;
-    return planFor(records, copy.overlay, { phone: editor.phoneName(), cursor: this.loss?.until ?? 0 });
+    const { ready, left } = planFor(records, copy.overlay, {
+      phone: editor.phoneName(),
+      cursor: this.loss?.until ?? 0,
+    });
+    // What was sent and is still to do has lost to something later, which only the server could tell.
+    const beaten = new Set(ready.filter(({ effect }) => this.sentEffects.has(effect)).map(({ lost }) => lost));
+    return { ready: ready.filter(({ lost }) => !beaten.has(lost)), left: left.filter((lost) => !beaten.has(lost)) };
   }
 
   /** The private records that the server now shares, with the lost records that are to hold them. */
@@ -128,6 +136,7 @@ export class Recovery {
 
   private send(ready: readonly PutBack[]): void {
     const { copy, editor } = this.parts;
+    for (const { effect } of ready) this.sentEffects.add(effect);
     copy.gather(() => {
       for (const { write } of ready) orRefusal(() => editor.enqueue(editor.entryFor(write)));
     });

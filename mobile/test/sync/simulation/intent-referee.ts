@@ -116,6 +116,11 @@ export class IntentReferee {
     for (const text of texts) this.texts.get(text)!.mayVanish = true;
   }
 
+  /** Text that no phone holds any more can go with the server's data. Privacy must hold all the same. */
+  noteWentBack() {
+    this.noteGivenUp([...this.texts].flatMap(([text, { mayHaveLeft }]) => (mayHaveLeft ? [text] : [])));
+  }
+
   noteLeft(phone: Client, request: string) {
     for (const text of textsIn(request)) if (this.texts.has(text)) this.texts.get(text)!.mayHaveLeft = true;
     for (const id of this.unsentRecords.keys()) if (request.includes(id)) this.unsentRecords.delete(id);

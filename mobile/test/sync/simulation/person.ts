@@ -108,6 +108,7 @@ export class Person {
     return [
       [2, () => refusals.retry(card)],
       [1, () => refusals.retry(outbox.refusals())],
+      [workspace.recovery.store.getState().offer?.ready.length ? 60 : 0, () => workspace.recovery.accept()],
       [2, overrule],
       [1, dismiss],
       [1, discard],

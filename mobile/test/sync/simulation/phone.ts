@@ -75,7 +75,8 @@ export class SimulatedPhone {
       clock: { now: () => world.now + this.clockError, after: (ms, run) => world.after(ms, () => isAlive && run()) },
       newId: this.newId,
     });
-    await workspace.open();
+    // Opening can write, and so be killed, and then it never finishes.
+    await Promise.race([workspace.open(), new Promise(setImmediate)]);
     if (isAlive) this.workspace = workspace;
   }
 }

@@ -32,6 +32,12 @@ export class Referee {
     }
   }
 
+  /** Returns a function that forgets the commits since, as the server will. */
+  backUp() {
+    const [records, keys] = [new Map(this.records), new Set(this.committedKeys)];
+    return () => Object.assign(this, { records, committedKeys: keys });
+  }
+
   noteSent(userId: string, text: string) {
     const words = text.replace(/"(generation|installation)":"[^"]*"/g, '').match(TEXT_OR_ID) ?? [];
     const leaked = words.find((word) => !this.known.get(userId)?.has(word));

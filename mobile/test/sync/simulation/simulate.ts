@@ -4,6 +4,7 @@ import type { Client } from '../../../../backend/test/support/client.ts';
 import type { TestServer } from '../../../../backend/test/support/server.ts';
 import { Workspace } from '../../../src/sync/workspace';
 import { assertChoreRules } from '../support/chore-rules';
+import { backUp } from '../support/backups';
 import { contentsOf, tasksOf } from '../support/contents';
 import { MemoryStorage } from '../support/memory-storage';
 import { offlinePorts } from '../support/offline-ports';
@@ -38,7 +39,11 @@ async function play(server: TestServer, stage: Stage) {
   await hold(Object.assign(await server.session(a.id), { householdId: household.id }));
 
   const [leaver, stayer] = world.random() < 0.5 ? [a, b] : [b, a];
-  const [lateJoin, leaving] = [world.below(STEPS), world.below(STEPS - 30)];
+  // In one run of four the server goes back to a backup, made once the members have stopped changing.
+  const backingUp = world.random() < 0.25 ? 70 + world.below(40) : STEPS;
+  const goingBack = backingUp + 1 + world.below(60);
+  let goBack = async () => {};
+  const [lateJoin, leaving] = [world.below(backingUp), world.below(backingUp - 30)];
   const rejoining = leaving + 1 + world.below(25);
   async function join(client: Client) {
     assert.ok((await client.join((await stayer.see(household.id)).inviteCode)).ok);
@@ -52,6 +57,8 @@ async function play(server: TestServer, stage: Stage) {
     if (step === leaving) await leave(leaver, stage);
     if (step === rejoining) await join(leaver);
     if (step >= rejoining) await reopenEnded(stage);
+    if (step === backingUp) goBack = await takeBackup(server, stage);
+    if (step === goingBack) await goBack();
     // People make a few edits in a row.
     if (world.random() < 0.5) person = world.pick(people)!;
     const { phone } = person;
@@ -69,6 +76,17 @@ async function play(server: TestServer, stage: Stage) {
   await world.runFor(60_000);
   await reopenEnded(stage);
   await world.runFor(120_000);
+}
+
+async function takeBackup(server: TestServer, { world, network, referee, intent }: Stage) {
+  const [restoreServer, restoreReferee] = [await backUp(server), referee.backUp()];
+  return async () => {
+    trace('the server goes back');
+    await restoreServer(world.pick(['restore', 'snapshot'] as const));
+    await network.drainSockets();
+    restoreReferee();
+    intent.noteWentBack();
+  };
 }
 
 /** The phone notices only some of the changes in its signal. */

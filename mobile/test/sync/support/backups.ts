@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Database } from '../../../../backend/src/database/database.ts';
 import { LiveFeed } from '../../../../backend/src/sync/socket/live-feed.ts';
-import { server } from './two-phones';
+import type { TestServer } from '../../../../backend/test/support/server.ts';
 
 const TABLES = ['households', 'users', 'sessions', 'receipts', 'records', 'feed_gaps', 'endings'];
 
 /** Copies the running server's tables. Returns a function that puts them back, as a restore or a snapshot would. */
-export async function backUp() {
+export async function backUp(server: TestServer) {
   const database = server.app.get(Database);
   const run = (statements: string[]) =>
     database.transaction(async (sql) => {
