@@ -123,6 +123,7 @@ for (const { width, colorScheme, textScale } of SETTINGS) {
       for (let depth = 0; depth < buttons.length; depth++) await phone.tap('Back');
     }
     await phone.tap('Dismiss notification');
+    await visit('folded tasks');
     await phone.tap(/^Subtasks of/);
     await visit('tasks');
     for (const view of ['Today', 'Mine']) {
@@ -157,6 +158,23 @@ for (const { width, colorScheme, textScale } of SETTINGS) {
     await phone.tap('Move or delete Second step');
     await visit('menu');
     await phone.choose('Cancel');
+    await phone.tap('Select tasks');
+    await phone.tap('Select all');
+    await visit('selection');
+    await phone.tap('Move');
+    await visit('move several');
+    await phone.choose('Cancel');
+    await phone.tap('Stop selecting');
+    await a.patch('tasks', parentTaskId, { note: `020 7946 0123, https://example.com/${'long/'.repeat(20)}` });
+    await phone.tap(/^Job/);
+    await phone.tap('Set the date of Second step');
+    await phone.choose(/^Next week/);
+    await phone.tap(/^Due date/);
+    await phone.choose(/^Tomorrow/);
+    await visit('offer to move dates');
+    await phone.choose('Keep its date');
+    await visit('note with links');
+    await phone.tap('Back');
     await visit('lists', 'Lists');
     await visit('list', 'Lists', /^Wolfe/);
     await visit('new list', 'Lists', 'New list');

@@ -131,7 +131,8 @@ test('a drop that changes nothing snaps back, as does one that is cancelled', as
   const rows = ana.rows('task').or(ana.rows('subtask'));
   const places = await placesOf(rows);
 
-  await ana.drag('Step', ana.row('task', 'Other'));
+  await ana.drag('Step', ana.row('task', 'Secret'));
+  await ana.choose('Cancel');
   await expect.poll(() => placesOf(rows)).toEqual(places);
   await ana.drag('Job', ana.field('Add a subtask'));
   await expect.poll(() => placesOf(rows)).toEqual(places);

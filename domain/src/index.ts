@@ -33,6 +33,7 @@ export * from './palette.ts';
 export * from './records.ts';
 export * from './refusal.ts';
 export * from './spending/venues.ts';
+export * from './tasks/copies.ts';
 export * from './tasks/subtasks.ts';
 export * from './tasks/task-groups.ts';
 export * from './visibility.ts';

@@ -18,6 +18,7 @@ export const LIMITS = {
   listsPerHousehold: 200,
   subtasksPerTask: 200,
   repeatEvery: 999,
+  tasksPerSelection: 200,
   linesPerPaste: 5000,
   /** How far back a round can be, and still pass a new rule or a stop on to the open one. */
   roundsBehind: 100,

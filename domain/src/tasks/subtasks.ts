@@ -61,3 +61,12 @@ export function toggleOf(task: Step, subtasks: readonly Step[]): { ids: string[]
   const targets = status === 'done' ? subtasks.filter((step) => step.status === 'open') : finishedLast(subtasks);
   return { ids: targets.map(({ id }) => id), status };
 }
+
+export const PARENT_CANNOT_NEST = 'A task with subtasks cannot become a subtask';
+export const CHORE_CANNOT_NEST = 'A repeating task cannot become a subtask';
+
+/** What the rules would say to making this task a subtask, so that a screen need not offer it. */
+export function whyNotASubtask(task: Pick<Fields<'task'>, 'repeat' | 'nextRound'> & Progress): string | undefined {
+  if (task.total > 0) return PARENT_CANNOT_NEST;
+  return (task.repeat ?? task.nextRound) ? CHORE_CANNOT_NEST : undefined;
+}

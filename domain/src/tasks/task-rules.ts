@@ -25,7 +25,7 @@ import { isSkipped, RULE_FIELDS } from './chores/next-round.ts';
 import { copiedChoreFields, putBackInChore } from './chores/put-back.ts';
 import { choreFieldsOf } from './chores/settle-chore.ts';
 import { rollUpLater } from './roll-up.ts';
-import { progressOf, statusFromSubtasks } from './subtasks.ts';
+import { PARENT_CANNOT_NEST, progressOf, statusFromSubtasks } from './subtasks.ts';
 import { statusGroupsOf } from './task-groups.ts';
 import { toDoGroupsOf } from './today.ts';
 
@@ -181,7 +181,7 @@ function requireParent(draft: Draft, task: Task): Task {
   const parent = requireContainer(draft, 'task', task.fields.parentTaskId ?? '');
   if (parent.id === task.id) throw new Refusal(409, 'A task cannot be its own subtask');
   if (parent.fields.parentTaskId) throw new Refusal(409, 'A subtask cannot have subtasks of its own');
-  if (hasSubtasks(draft, task)) throw new Refusal(409, 'A task with subtasks cannot become a subtask');
+  if (hasSubtasks(draft, task)) throw new Refusal(409, PARENT_CANNOT_NEST);
   return parent;
 }
 

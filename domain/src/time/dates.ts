@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import type { Fields } from '../records.ts';
@@ -5,6 +6,8 @@ import type { Fields } from '../records.ts';
 export const DAY_MS = 86_400_000;
 
 export type Due = Pick<Fields<'task'>, 'dueAt' | 'allDay'>;
+
+export const NO_DUE: Due = { dueAt: null, allDay: false };
 
 /** The calendar date of an instant, on this device. */
 export function localDateOf(instant: number | Date): string {
@@ -36,6 +39,12 @@ export function dueParts({ dueAt, allDay }: Due): { date: string; time: string |
   return allDay
     ? { date: new Date(dueAt).toISOString().slice(0, 10), time: null }
     : { date: localDateOf(dueAt), time: localTimeOf(dueAt) };
+}
+
+/** At the same time of day, also across a change of the clocks. */
+export function dueAfterDays(due: Due, days: number): Due {
+  const parts = dueParts(due);
+  return parts ? dueOn(localDateOf(addDays(localMoment(parts.date, '12:00'), days)), parts.time) : NO_DUE;
 }
 
 export function isOverdue(task: Due & Pick<Fields<'task'>, 'status'>, now: number): boolean {

@@ -1,4 +1,6 @@
-import { orRefusal, Refusal } from '@couples/domain';
+import { orRefusal, Refusal, type Edits, type WritableEntity } from '@couples/domain';
+import { deleteRecords } from '../sync/edits';
+import type { Glance } from '../sync/glance';
 import type { Applied, Workspace } from '../sync/workspace';
 
 /** What a quick add has made. */
@@ -8,6 +10,14 @@ export interface Added extends Applied {
   /** Such as "2 tasks and 5 subtasks". */
   summary: string;
 }
+
+export interface Creation<E extends WritableEntity> {
+  id: string;
+  fields: Edits<E>;
+}
+
+/** Taking a write back replays the queue, which is too slow to do for each line of a long paste. */
+const MOST_TAKEN_BACK = 50;
 
 /** A part that can no longer be undone does not hold up the others, and is reported once they are. */
 function undoAll(parts: readonly Applied[]): void {
@@ -28,4 +38,20 @@ export function asOneEdit(workspace: Workspace, writes: readonly (() => Applied)
     }
   });
   return { edits: parts.flatMap(({ edits }) => edits), undo: () => workspace.inOneGo(() => undoAll(parts)) };
+}
+
+/** Makes the `outer` records, and then the `inner` ones that go in them, as one edit. */
+export function createAll<E extends WritableEntity>(
+  workspace: Workspace,
+  entity: E,
+  { outer, inner = [] }: { outer: readonly Creation<E>[]; inner?: readonly Creation<E>[] },
+  glance?: Glance,
+): Applied {
+  const writes = [...outer, ...inner].map(
+    (each) => () => workspace.submit({ op: 'create', entity, ...each }, { glance }),
+  );
+  const applied = asOneEdit(workspace, writes);
+  if (writes.length <= MOST_TAKEN_BACK) return applied;
+  const ids = outer.map(({ id }) => id);
+  return { ...applied, undo: () => void workspace.inOneGo(() => deleteRecords(workspace, entity, ids)) };
 }

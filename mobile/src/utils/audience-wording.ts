@@ -9,3 +9,4 @@ export function othersIn({ view, identity }: Workspace): string {
 }
 
 export const PRIVATE_ONCE_SENT = 'It will be private once sent';
+export const ALL_PRIVATE_ONCE_SENT = 'They will be private once sent';

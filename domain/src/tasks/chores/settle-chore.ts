@@ -3,6 +3,7 @@ import { Refusal } from '../../refusal.ts';
 import { firstRepeatDate, type Repeat } from '../../time/repeat.ts';
 import { wallClockIn } from '../../time/zones.ts';
 import type { Draft } from '../../write/draft.ts';
+import { CHORE_CANNOT_NEST } from '../subtasks.ts';
 import { dueInZone, duePartsInZone } from './schedule.ts';
 
 type Task = Stored<'task'>;
@@ -21,7 +22,7 @@ export function choreFieldsOf(
   const links = { nextRound, choreId: hasNewParent ? null : choreId };
 
   if (parentTaskId && (repeat || nextRound)) {
-    throw new Refusal(409, hasNewParent ? 'A repeating task cannot become a subtask' : 'A subtask cannot repeat');
+    throw new Refusal(409, hasNewParent ? CHORE_CANNOT_NEST : 'A subtask cannot repeat');
   }
   if (repeat) return { ...links, ...scheduleOf(draft, task, repeat, before, written) };
   const isRedated = 'dueAt' in written || 'allDay' in written;

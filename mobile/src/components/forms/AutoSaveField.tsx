@@ -35,6 +35,7 @@ export function AutoSaveField({ record, name, isWrappingLine, onDone, ...input }
       returnKeyType={isNote ? undefined : 'done'}
       {...input}
       {...(isWrappingLine && { multiline: true, ...finishOnReturn })}
+      showsLinks={isNote}
       value={text}
       problem={problem}
       status={{ ...status, revert, setAside }}

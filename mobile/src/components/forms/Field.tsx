@@ -8,6 +8,7 @@ import { RADIUS, SIZE, SPACE, TYPE } from '../../theme/tokens';
 import { Label } from '../basics/Label';
 import { ScrollToContext } from '../layout/FormScroll';
 import { DraftNotes } from './DraftNotes';
+import { NoteLinks } from './NoteLinks';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -63,12 +64,20 @@ export function Input({ label, problem, isBare, style, ...input }: InputProps): 
 
 interface FieldProps extends InputProps {
   hidesLabel?: boolean;
+  /** For a note. */
+  showsLinks?: boolean;
   status?: DraftStatus;
   /** Each time that it rises, the form scrolls to this field's message. */
   failedSaves?: number;
 }
 
-export function Field({ hidesLabel = false, status, failedSaves = 0, ...input }: FieldProps): ReactNode {
+export function Field({
+  hidesLabel = false,
+  showsLinks = false,
+  status,
+  failedSaves = 0,
+  ...input
+}: FieldProps): ReactNode {
   const frame = useRef<View>(null);
   const scrollTo = use(ScrollToContext);
   useEffect(() => {
@@ -84,6 +93,7 @@ export function Field({ hidesLabel = false, status, failedSaves = 0, ...input }:
       )}
       <Input {...input} />
       <DraftNotes problem={input.problem} {...status} />
+      {showsLinks && <NoteLinks note={input.value} />}
     </View>
   );
 }

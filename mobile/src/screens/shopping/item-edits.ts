@@ -1,5 +1,5 @@
 import { checkLines, plainLines, shoppingItemFields, type OutlineLine } from '@couples/domain';
-import { asOneEdit, type Added } from '../../stores/as-one-edit';
+import { createAll, type Added } from '../../stores/as-one-edit';
 import { ordersAfter, runCommand } from '../../sync/edits';
 import type { Glance } from '../../sync/glance';
 import type { Applied, Workspace } from '../../sync/workspace';
@@ -18,10 +18,8 @@ export function addItemLines(
     id: workspace.newId(),
     fields: { listId, order: orders[at], name: text, ...(isDone && { bought: true }) },
   }));
-  const writes = items.map(
-    (item) => () => workspace.submit({ op: 'create', entity: 'shoppingItem', ...item }, { glance }),
-  );
-  return { ...asOneEdit(workspace, writes), ids: items.map(({ id }) => id), summary: counted(items.length, 'item') };
+  const applied = createAll(workspace, 'shoppingItem', { outer: items }, glance);
+  return { ...applied, ids: items.map(({ id }) => id), summary: counted(items.length, 'item') };
 }
 
 export function addItems(workspace: Workspace, listId: string, names: readonly string[]): string[] {

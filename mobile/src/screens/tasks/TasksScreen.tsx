@@ -1,4 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
+import { IconButton } from '../../components/basics/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { TabScreen } from '../../components/layout/Screen';
 import { NoLists } from '../../components/lists/ListChooser';
@@ -11,6 +12,8 @@ import type { RowSource } from '../../stores/steady-rows';
 import { InviteCard } from '../household/components/InviteCard';
 import { DragList } from './components/DragList';
 import { TaskListRow } from './components/TaskListRow';
+import { SelectionContext, useNewSelection } from './selection/selection';
+import { SelectionBar } from './selection/SelectionBar';
 import { move } from './task-actions';
 import { buildTaskRows, landingOf, parentOfRow } from './task-rows';
 import { AddTask } from './views/AddTask';
@@ -36,6 +39,8 @@ export function TasksScreen(): ReactNode {
     typedInIds,
   );
   const { listProps, reveal } = useReveal(steady.rows);
+  const { selection, isSelecting } = useNewSelection();
+  const canSelect = steady.rows.length > 0 && !isSelecting;
   const parentOf = useCallback((row: string) => parentOfRow(workspace.view, row), [workspace]);
   const renderRow = useCallback(({ item }: { item: string }) => <TaskListRow row={item} reveal={reveal} />, [reveal]);
 
@@ -46,31 +51,36 @@ export function TasksScreen(): ReactNode {
   }
 
   return (
-    <TabScreen footer={<AddTask reveal={reveal} />}>
-      <ViewChooser />
-      {taskView === 'all' ? (
-        <DragList
-          {...steady}
-          parentOf={parentOf}
-          renderRow={renderRow}
-          onDrop={drop}
-          listProps={listProps}
-          header={isAlone ? <InviteCard heading="Invite your partner with this code" /> : undefined}
-          empty={
-            chosen ? (
-              <EmptyState
-                icon="check-circle"
-                title="No tasks yet — add the first one"
-                hint="Type it below. Open it later to split it into subtasks."
-              />
-            ) : (
-              <NoLists kind="task" />
-            )
-          }
-        />
-      ) : (
-        <OverviewList {...steady} view={taskView} listProps={listProps} />
-      )}
-    </TabScreen>
+    <SelectionContext value={selection}>
+      <TabScreen
+        actions={canSelect && <IconButton icon="check-square" label="Select tasks" onPress={() => selection.add()} />}
+        footer={isSelecting ? <SelectionBar rows={steady.rows} /> : <AddTask reveal={reveal} />}
+      >
+        <ViewChooser />
+        {taskView === 'all' ? (
+          <DragList
+            {...steady}
+            parentOf={parentOf}
+            renderRow={renderRow}
+            onDrop={drop}
+            listProps={listProps}
+            header={isAlone ? <InviteCard heading="Invite your partner with this code" /> : undefined}
+            empty={
+              chosen ? (
+                <EmptyState
+                  icon="check-circle"
+                  title="No tasks yet — add the first one"
+                  hint="Type it below. Open it later to split it into subtasks."
+                />
+              ) : (
+                <NoLists kind="task" />
+              )
+            }
+          />
+        ) : (
+          <OverviewList {...steady} view={taskView} listProps={listProps} />
+        )}
+      </TabScreen>
+    </SelectionContext>
   );
 }

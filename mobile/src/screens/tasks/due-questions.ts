@@ -1,8 +1,10 @@
-import { changedFields, dueOn, dueParts, type Due } from '@couples/domain';
+import { changedFields, dueOn, dueParts, NO_DUE, type Due } from '@couples/domain';
 import type { MomentQuestion } from '../../stores/dialogs';
 import { patchRecords } from '../../sync/edits';
 import type { Shown } from '../../sync/view';
 import type { Workspace } from '../../sync/workspace';
+import { setDates, shiftsFor } from './date-edits';
+import { offerShifts } from './shift-offer';
 
 type Task = Shown<'task'>;
 
@@ -17,14 +19,22 @@ function setDue(workspace: Workspace, { id }: Task, due: Due): void {
   patchRecords(workspace, 'task', [id], due);
 }
 
+function setDate(workspace: Workspace, asOpened: Task, date: string): void {
+  const task = workspace.view.get('task', asOpened.id) ?? asOpened;
+  if (dueParts(task)?.date === date) return;
+  const shifts = shiftsFor(workspace.view, [task], date);
+  const applied = setDates(workspace, [task], date);
+  offerShifts(workspace, shifts, { subject: `“${task.title}”`, applied });
+}
+
 /** For a `MomentRow`, or for `showMomentChooser`. */
 export function dueDateQuestion(workspace: Workspace, task: Task): MomentQuestion {
   return {
     title: task.repeat ? 'Due date, for this round only' : 'Due date',
     mode: 'date',
     value: dueParts(task)?.date ?? null,
-    onChoose: (date) => setDue(workspace, task, dueOn(date, dueNow(workspace, task)?.time ?? null)),
-    onClear: task.repeat ? undefined : () => setDue(workspace, task, { dueAt: null, allDay: false }),
+    onChoose: (date) => setDate(workspace, task, date),
+    onClear: task.repeat ? undefined : () => setDue(workspace, task, NO_DUE),
   };
 }
 

@@ -6,23 +6,27 @@ import { deleteRecords } from '../../sync/edits';
 import type { Glance } from '../../sync/glance';
 import type { Shown } from '../../sync/view';
 import type { Applied, Workspace } from '../../sync/workspace';
-import { othersIn, PRIVATE_ONCE_SENT } from '../../utils/audience-wording';
+import { ALL_PRIVATE_ONCE_SENT, othersIn, PRIVATE_ONCE_SENT } from '../../utils/audience-wording';
 import { counted } from '../../utils/wording';
-import { askSkipOrStop, isCurrentRound } from './chores/chore-menus';
+import { isCurrentRound } from './chores/chore-edits';
+import { askSkipOrStop } from './chores/chore-menus';
 import { nextRoundSentence } from './chores/chore-wording';
 import { describeProgress } from './components/ProgressBar';
+import { duplicateTask } from './task-adds';
 import { isAt, moveTask, parentCompletedBy, toggleTask, type Place } from './task-edits';
+import { describeMove, namedTasks } from './task-wording';
 
 type Task = Shown<'task'>;
 
 /** Makes an edit and says what came of it. A parent that completes always gets a toast, with the edit's Undo. */
-function perform(workspace: Workspace, edit: () => Applied, message?: string): void {
+export function perform(workspace: Workspace, edit: () => Applied, message?: string): Applied | undefined {
   const applied = attempt(edit);
-  if (!applied) return;
+  if (!applied) return undefined;
   const parent = parentCompletedBy(workspace, applied);
   const completion = parent && `All subtasks done: “${parent.title}” is complete`;
   const sentences = [message, completion, nextRoundSentence(workspace.view, applied)].filter(Boolean);
   if (sentences.length > 0) showToast(sentences.join('. '), applied.undo);
+  return applied;
 }
 
 /** `isOwnRow` is for a task that does not lie inside its parent's card: its row will go, so the tick gets an Undo. */
@@ -52,7 +56,54 @@ export function remove(workspace: Workspace, task: Task, options: Removal = {}):
   confirm({ title: `Delete “${task.title}”?`, message, action: 'Delete', onConfirm });
 }
 
-/** Asks first when the move changes who can see the task. */
+/** Returns the copy's id. A screen that goes on to open the copy passes `closeCopy`, for Undo. */
+export function duplicate(
+  workspace: Workspace,
+  { id, title }: Task,
+  glance: Glance,
+  closeCopy?: () => void,
+): string | undefined {
+  const task = workspace.view.get('task', id);
+  if (!task) showToast(`“${title}” was deleted meanwhile, or made private`);
+  const added = task && attempt(() => duplicateTask(workspace, task, glance));
+  if (!task || !added) return undefined;
+  const message = `${closeCopy ? 'This is a new copy of' : 'Made a copy of'} “${task.title}”`;
+  showToast(task.repeat ? `${message}. It does not repeat` : message, () => {
+    closeCopy?.();
+    for (const copyId of added.ids) shelveDrafts(workspace, copyId);
+    added.undo();
+  });
+  return added.ids[0];
+}
+
+/** Asks first if the move changes who can see any of the tasks. `makeMove` gets an ending for its message. */
+export function moveWithConsent(
+  workspace: Workspace,
+  tasks: readonly Task[],
+  place: Place,
+  makeMove: (afterword: string) => void,
+): void {
+  const { view } = workspace;
+  const goesPrivate = view.isPrivate(place.parentTaskId ?? place.listId);
+  const affected = tasks.filter(({ id }) => view.isPrivate(id) !== goesPrivate);
+  if (affected.length === 0) return makeMove('');
+
+  const contents = affected.length === 1 ? 'its note and subtasks' : 'their notes and subtasks';
+  const hasRounds = affected.some(({ choreId }) => choreId);
+  const otherRounds = hasRounds ? ' Other rounds of the chore stay where they are.' : '';
+  confirm({
+    title: `Move to a ${goesPrivate ? 'private' : 'shared'} list?`,
+    message: `${othersIn(workspace)} will ${goesPrivate ? 'lose sight of' : 'see'} ${namedTasks(affected)}, with ${contents}.${otherRounds}`,
+    action: 'Move',
+    isSafe: true,
+    onConfirm() {
+      const { canSend, canReceive } = workspace.store.getState();
+      const mustWait = goesPrivate && !(canSend && canReceive);
+      makeMove(mustWait ? `. ${affected.length === 1 ? PRIVATE_ONCE_SENT : ALL_PRIVATE_ONCE_SENT}` : '');
+    },
+  });
+}
+
 export function move(workspace: Workspace, task: Task, place: Place, afterId?: string | null): void {
   const { view } = workspace;
   const glance = workspace.glance(task.id);
@@ -64,19 +115,6 @@ export function move(workspace: Workspace, task: Task, place: Place, afterId?: s
     return;
   }
 
-  const moved = `Moved to “${view.get('task', place.parentTaskId)?.title ?? view.get('list', place.listId)?.name}”`;
-  const goesPrivate = view.isPrivate(place.parentTaskId ?? place.listId);
-  if (goesPrivate === view.isPrivate(task.id)) return perform(workspace, edit, moved);
-  const otherRounds = task.choreId ? ' Other rounds of the chore stay where they are.' : '';
-  confirm({
-    title: `Move to a ${goesPrivate ? 'private' : 'shared'} list?`,
-    message: `${othersIn(workspace)} will ${goesPrivate ? 'lose sight of' : 'see'} “${task.title}”, with its note and subtasks.${otherRounds}`,
-    action: 'Move',
-    isSafe: true,
-    onConfirm() {
-      const { canSend, canReceive } = workspace.store.getState();
-      const mustWait = goesPrivate && !(canSend && canReceive);
-      perform(workspace, edit, mustWait ? `${moved}. ${PRIVATE_ONCE_SENT}` : moved);
-    },
-  });
+  const moved = describeMove(view, task, place);
+  moveWithConsent(workspace, [task], place, (afterword) => perform(workspace, edit, moved + afterword));
 }

@@ -1,5 +1,6 @@
 import {
   checkLines,
+  duplicateOf,
   LIMITS,
   Refusal,
   taskFields,
@@ -7,11 +8,12 @@ import {
   type Edits,
   type OutlineLine,
 } from '@couples/domain';
-import { asOneEdit, type Added } from '../../stores/as-one-edit';
+import { createAll, type Added, type Creation } from '../../stores/as-one-edit';
 import { ordersAfter } from '../../sync/edits';
 import type { Glance } from '../../sync/glance';
-import type { Applied, Workspace } from '../../sync/workspace';
-import { checkRoom, tasksAt, type Place } from './task-places';
+import type { Shown } from '../../sync/view';
+import type { Workspace } from '../../sync/workspace';
+import { checkRoom, placeOf, tasksAt, type Place } from './task-places';
 import { countedTasks } from './task-wording';
 
 export interface NewTask {
@@ -19,14 +21,9 @@ export interface NewTask {
   steps: Edits<'task'>[];
 }
 
-interface Creation {
-  id: string;
-  fields: Edits<'task'>;
-}
-
 /** Otherwise a parent would complete, for a moment, on the first done subtask that it gets. */
-function openFirst(creations: readonly Creation[]): Creation[] {
-  const isDone = ({ fields }: Creation): boolean => fields.status === 'done';
+function openFirst(creations: readonly Creation<'task'>[]): Creation<'task'>[] {
+  const isDone = ({ fields }: Creation<'task'>): boolean => fields.status === 'done';
   return [...creations.filter((each) => !isDone(each)), ...creations.filter(isDone)];
 }
 
@@ -38,8 +35,8 @@ export function createTasks(workspace: Workspace, place: Place, tasks: readonly 
     throw new Refusal(409, `${TOO_MANY_SUBTASKS}, and “${crowded.fields.title}” has ${crowded.steps.length}`);
 
   const orders = ordersAfter(workspace, tasksAt(workspace, place), tasks.length);
-  const outer: Creation[] = [];
-  const inner: Creation[] = [];
+  const outer: Creation<'task'>[] = [];
+  const inner: Creation<'task'>[] = [];
   for (const [index, { fields, steps }] of tasks.entries()) {
     const id = workspace.newId();
     outer.push({ id, fields: { order: orders[index], ...fields, ...place } });
@@ -53,10 +50,8 @@ export function createTasks(workspace: Workspace, place: Place, tasks: readonly 
     }
   }
 
-  const create = (creation: Creation) => (): Applied =>
-    workspace.submit({ op: 'create', entity: 'task', ...creation }, { glance });
   return {
-    ...asOneEdit(workspace, [...openFirst(outer), ...openFirst(inner)].map(create)),
+    ...createAll(workspace, 'task', { outer: openFirst(outer), inner: openFirst(inner) }, glance),
     ids: outer.map(({ id }) => id),
     summary: place.parentTaskId ? countedTasks(0, outer.length) : countedTasks(outer.length, inner.length),
   };
@@ -83,4 +78,15 @@ export function addLinesToList(
   glance?: Glance,
 ): Added {
   return addLines(workspace, { listId, parentTaskId: null }, lines, glance);
+}
+
+/** A fresh copy with its subtasks, just below the task, or at the end of the list if the task is in Done. */
+export function duplicateTask(workspace: Workspace, task: Shown<'task'>, glance?: Glance): Added {
+  const { view, identity } = workspace;
+  const memberIds = view.get('household', identity.householdId)?.memberIds ?? [];
+  const copyOf = (original: Shown<'task'>): Edits<'task'> => duplicateOf(original, memberIds, workspace.now());
+  const standsInOrder = task.status === 'open' || task.parentTaskId !== null;
+  // Of two with the same order, the newer comes second.
+  const fields = standsInOrder ? { ...copyOf(task), order: task.order } : copyOf(task);
+  return createTasks(workspace, placeOf(task), [{ fields, steps: view.within('task', task.id).map(copyOf) }], glance);
 }

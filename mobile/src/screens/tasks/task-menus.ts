@@ -1,3 +1,4 @@
+import { openTasksGroup, whyNotASubtask } from '@couples/domain';
 import { usePreferences } from '../../services/preferences';
 import { showMenu, type Choice } from '../../stores/dialogs';
 import { attempt } from '../../stores/toasts';
@@ -7,64 +8,89 @@ import type { Workspace } from '../../sync/workspace';
 import { listsOf } from '../../utils/lists';
 import { activeMembers } from '../../utils/members';
 import { skipChoice } from './chores/chore-menus';
-import { move, remove } from './task-actions';
-import { placeOf, tasksAt, under } from './task-edits';
-import { shownSteps } from './task-rows';
+import { duplicate, move, remove } from './task-actions';
+import { placeOf, tasksAt, under, type Place } from './task-places';
+import { doneTasks, shownSteps } from './task-rows';
 
 type Task = Shown<'task'>;
 
-export function showAssigneeMenu(workspace: Workspace, task: Task): void {
+function sharedBy<T>(tasks: readonly Task[], valueOf: (task: Task) => T): T | undefined {
+  const [value, ...others] = new Set(tasks.map(valueOf));
+  return others.length === 0 ? value : undefined;
+}
+
+/** If any of the tasks is private, only its owner is offered. */
+export function askForAssignee(
+  workspace: Workspace,
+  tasks: readonly Task[],
+  onChoose: (assigneeId: string | null) => void,
+): void {
   const { view, identity } = workspace;
-  const isPrivate = view.isPrivate(task.id);
+  const isPrivate = tasks.some(({ id }) => view.isPrivate(id));
   const members = activeMembers(view).filter(({ id }) => !isPrivate || id === identity.userId);
+  const currentId = sharedBy(tasks, (task) => task.assigneeId);
   const choice = (assigneeId: string | null, label: string): Choice => ({
     label,
     detail: assigneeId === identity.userId ? 'You' : undefined,
     icon: assigneeId ? 'user' : 'user-x',
-    isChosen: assigneeId === task.assigneeId,
-    onPress() {
-      if (assigneeId !== task.assigneeId) attempt(() => patchRecords(workspace, 'task', [task.id], { assigneeId }));
-    },
+    isChosen: assigneeId === currentId,
+    onPress: () => onChoose(assigneeId),
   });
-  showMenu(isPrivate ? 'Assign this private task' : 'Assign to', [
+  const privateTitle = tasks.length === 1 ? 'Assign this private task' : 'Private tasks can only be yours';
+  showMenu(isPrivate ? privateTitle : 'Assign to', [
     ...members.map(({ id, displayName }) => choice(id, displayName)),
     choice(null, 'Nobody'),
   ]);
 }
 
+export function showAssigneeMenu(workspace: Workspace, task: Task): void {
+  askForAssignee(workspace, [task], (assigneeId) => {
+    if (assigneeId === workspace.view.get('task', task.id)?.assigneeId) return;
+    attempt(() => patchRecords(workspace, 'task', [task.id], { assigneeId }));
+  });
+}
+
+export function listChoices({ view }: Workspace, tasks: readonly Task[], onChoose: (place: Place) => void): Choice[] {
+  const holderId = sharedBy(tasks, (task) => task.parentTaskId ?? task.listId);
+  return listsOf(view, 'task').map(({ id, name, shared }) => ({
+    label: name,
+    icon: shared ? 'users' : 'lock',
+    isChosen: id === holderId,
+    onPress() {
+      if (id !== holderId) onChoose({ listId: id, parentTaskId: null });
+    },
+  }));
+}
+
+/** The tasks that these could all go under. Done ones are offered only while Done is unfolded. */
+export function parentChoices({ view }: Workspace, tasks: readonly Task[], onChoose: (place: Place) => void): Choice[] {
+  if (tasks.some(whyNotASubtask)) return [];
+  const leftOut = new Set([...tasks.map(({ id }) => id), sharedBy(tasks, (task) => task.parentTaskId)]);
+  const open = listsOf(view, 'task').flatMap((list) => view.within('task', openTasksGroup(list.id)));
+  const done = usePreferences.getState().showsDone ? doneTasks(view) : [];
+  return [...open, ...done]
+    .filter(({ id }) => !leftOut.has(id))
+    .map((parent) => ({
+      label: parent.title,
+      icon: 'corner-down-right',
+      detail: `${view.get('list', parent.listId)?.name}${parent.status === 'done' ? ' · done' : ''}`,
+      onPress: () => onChoose(under(parent)),
+    }));
+}
+
 export function showListMenu(workspace: Workspace, task: Task): void {
-  showMenu(
-    'Move to list',
-    listsOf(workspace.view, 'task').map(({ id, name, shared }) => ({
-      label: name,
-      icon: shared ? 'users' : 'lock',
-      isChosen: id === task.listId,
-      onPress() {
-        if (id !== task.listId) move(workspace, task, { listId: id, parentTaskId: null });
-      },
-    })),
-  );
+  const choices = listChoices(workspace, [task], (place) => move(workspace, task, place));
+  showMenu('Move to list', choices);
 }
 
 function showParentMenu(workspace: Workspace, task: Task): void {
-  const { view } = workspace;
-  const parents = listsOf(view, 'task')
-    .flatMap((list) => view.within('task', list.id))
-    .filter(({ id }) => id !== task.id && id !== task.parentTaskId);
-  const openFirst = ['open', 'done'].flatMap((status) => parents.filter((parent) => parent.status === status));
-  showMenu(
-    'Make it a subtask of',
-    openFirst.map((parent) => ({
-      label: parent.title,
-      detail: `${view.get('list', parent.listId)?.name}${parent.status === 'done' ? ' · done' : ''}`,
-      onPress: () => move(workspace, task, under(parent)),
-    })),
-  );
+  const choices = parentChoices(workspace, [task], (place) => move(workspace, task, place));
+  showMenu('Make it a subtask of', choices);
 }
 
 /** The moves between levels that the rules allow for this task. */
 export function levelChoices(workspace: Workspace, task: Task): Choice[] {
-  const { listId, parentTaskId, total } = task;
+  const { listId, parentTaskId } = task;
   const nest: Choice = {
     label: parentTaskId ? 'Move under another task' : 'Make it a subtask',
     icon: 'corner-down-right',
@@ -76,7 +102,7 @@ export function levelChoices(workspace: Workspace, task: Task): Choice[] {
     onPress: () => move(workspace, task, { listId, parentTaskId: null }, parentTaskId),
   };
   if (parentTaskId) return [promote, nest];
-  return total === 0 && !task.repeat ? [nest] : [];
+  return whyNotASubtask(task) ? [] : [nest];
 }
 
 function reorderChoices(workspace: Workspace, task: Task): (Choice | undefined)[] {
@@ -92,12 +118,19 @@ function reorderChoices(workspace: Workspace, task: Task): (Choice | undefined)[
   ];
 }
 
+interface RowActions {
+  openDetails: () => void;
+  select: () => void;
+}
+
 /** All that a drag or a swipe can do, for keyboards and screen readers too. */
-export function showRowMenu(workspace: Workspace, task: Task, openDetails: () => void): void {
+export function showRowMenu(workspace: Workspace, task: Task, { openDetails, select }: RowActions): void {
   const hasOtherLists = !task.parentTaskId && listsOf(workspace.view, 'task').length > 1;
   const glance = workspace.glance(task.id);
   showMenu(task.title, [
     { label: 'Open details', icon: 'edit-3', onPress: openDetails },
+    { label: 'Select', icon: 'check-square', onPress: select },
+    { label: 'Duplicate', icon: 'copy', onPress: () => duplicate(workspace, task, glance) },
     ...reorderChoices(workspace, task),
     hasOtherLists && { label: 'Move to another list', icon: 'layers', onPress: () => showListMenu(workspace, task) },
     ...levelChoices(workspace, task),

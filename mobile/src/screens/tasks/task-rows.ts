@@ -1,4 +1,4 @@
-import { compareOrder, DONE_TASK_GROUPS, openTasksGroup } from '@couples/domain';
+import { compareOrder, DONE_TASK_GROUPS, openTasksGroup, whyNotASubtask } from '@couples/domain';
 import type { RowSource } from '../../stores/steady-rows';
 import type { Shown, View } from '../../sync/view';
 import { listsOf } from '../../utils/lists';
@@ -68,24 +68,27 @@ interface Landing {
   afterId?: string | null;
 }
 
-/** A subtask lands among the subtasks of an expanded parent, or nowhere. */
-function subtaskLanding(view: View, rowAbove: string, expandedIds: readonly string[]): Landing | undefined {
-  const isAtEnd = rowAbove.startsWith(ADD_ROW);
-  const above = view.get('task', isAtEnd ? rowAbove.slice(ADD_ROW.length) : rowAbove);
+/** Inside a parent's card is from under its own row down to its field for adding. */
+function landingInCard(view: View, rowAbove: string | undefined, expandedIds: readonly string[]): Landing | undefined {
+  const above = view.get('task', rowAbove);
   if (above?.parentTaskId) return { place: placeOf(above), afterId: above.id };
-  if (above?.total && expandedIds.includes(above.id))
-    return { place: under(above), afterId: isAtEnd ? undefined : null };
+  if (above?.total && expandedIds.includes(above.id)) return { place: under(above), afterId: null };
   return undefined;
 }
 
-/** Where a dropped row belongs, given the rows above it, nearest first. */
+/** Where a dropped row belongs, given the rows above it, nearest first. It takes the level of those that it is among. */
 export function landingOf(
   view: View,
-  task: Shown<'task'>,
+  task: Task,
   above: string[],
   expandedIds: readonly string[],
 ): Landing | undefined {
-  if (task.parentTaskId) return subtaskLanding(view, above[0] ?? '', expandedIds);
+  // A row that a partner deleted during the drag has kept its room, but says nothing of the place.
+  const rowAbove = above.find(
+    (row) => row === DONE_ROW || row.startsWith(ADD_ROW) || view.get('task', row) || view.get('list', row),
+  );
+  const inCard = whyNotASubtask(task) ? undefined : landingInCard(view, rowAbove, expandedIds);
+  if (inCard) return inCard;
   // Dropped among the done tasks, it goes to the end of the open ones.
   for (const row of above.slice(above.indexOf(DONE_ROW) + 1)) {
     const neighbour = view.get('task', row);

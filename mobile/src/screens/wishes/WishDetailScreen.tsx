@@ -5,6 +5,7 @@ import { Label } from '../../components/basics/Label';
 import { GoneScreen } from '../../components/feedback/GoneScreen';
 import { KeptTexts } from '../../components/feedback/KeptTexts';
 import { SyncMarks } from '../../components/feedback/SyncMarks';
+import { NoteLinks } from '../../components/forms/NoteLinks';
 import { Card, CardRow } from '../../components/layout/Card';
 import { FormScroll } from '../../components/layout/FormScroll';
 import { StackScreen } from '../../components/layout/Screen';
@@ -65,6 +66,7 @@ export function WishDetailScreen({ route: { params }, navigation }: ScreenProps<
       <FormScroll>
         <Label kind="display">{wish.title}</Label>
         {wish.note.trim() !== '' && <Label selectable>{wish.note}</Label>}
+        <NoteLinks note={wish.note} />
         <KeptTexts entity="wish" id={wish.id} isReadOnly={wishEditRefusal(wish, userId) !== undefined} />
         <Card>
           <CardRow icon="user" title="Wished by" value={wisher} />

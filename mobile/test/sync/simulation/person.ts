@@ -7,6 +7,7 @@ import { groupByRecord } from '../../../src/utils/write-wording';
 import { tasksOf } from '../support/contents';
 import { editChoices, type Choices } from './gestures';
 import { sightOf, textsIn, type Sight } from './intent-referee';
+import { jobChoices } from './job-gestures';
 import type { SimulatedPhone } from './phone';
 import type { Stage } from './stage';
 import { trace } from './trace';
@@ -36,6 +37,7 @@ export class Person {
     const [before, wasBegun] = [sightOf(workspace.view), this.begun];
     const choices: Choices = [
       ...editChoices(world, workspace, text),
+      ...jobChoices(world, workspace, text),
       ...this.slowChoices(workspace, before, text),
       ...this.recoveryChoices(workspace),
       [12, () => undos.pop()?.()],

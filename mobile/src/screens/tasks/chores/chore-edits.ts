@@ -1,7 +1,12 @@
-import { SKIP_COMMAND, STOP_COMMAND, type Edits } from '@couples/domain';
+import { SKIP_COMMAND, STOP_COMMAND, type Edits, type Fields } from '@couples/domain';
 import { patchRecords } from '../../../sync/edits';
 import type { Glance } from '../../../sync/glance';
 import type { Applied, Workspace } from '../../../sync/workspace';
+
+/** The round that makes the next one when it is finished. */
+export function isCurrentRound(task: Fields<'task'>): boolean {
+  return task.repeat !== null && task.status === 'open' && task.nextRound === null;
+}
 
 /** Turns have to begin with someone, so an unassigned chore goes to whoever asks for them. */
 export function editChore(workspace: Workspace, id: string, edits: Edits<'task'>, glance?: Glance): Applied {

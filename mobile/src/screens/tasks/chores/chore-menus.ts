@@ -8,7 +8,7 @@ import type { Shown } from '../../../sync/view';
 import type { Workspace } from '../../../sync/workspace';
 import { repeatWording } from '../../../utils/repeat-wording';
 import { counted } from '../../../utils/wording';
-import { editChore, skipRound, stopChore } from './chore-edits';
+import { editChore, isCurrentRound, skipRound, stopChore } from './chore-edits';
 import { canTakeTurns, nextRoundSentence } from './chore-wording';
 import { cadenceOf, repeatEdits, repeatFormOf, type RepeatForm } from './repeat-form';
 
@@ -23,11 +23,6 @@ const USUAL_CADENCES: Pick<Cadence, 'every' | 'unit'>[] = [
 ];
 
 export const TURNS_HINT = 'Each round goes to the next person';
-
-/** The round that makes the next one when it is finished. */
-export function isCurrentRound(task: Task): boolean {
-  return task.repeat !== null && task.status === 'open' && task.nextRound === null;
-}
 
 export function openRepeatForm(workspace: Workspace, task: Task): RepeatForm {
   return repeatFormOf(task, OWN_WEEK_START, workspace.now());

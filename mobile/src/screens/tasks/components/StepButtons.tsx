@@ -1,24 +1,22 @@
 import { dueParts } from '@couples/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/basics/Avatar';
 import { Icon } from '../../../components/basics/Icon';
-import { Label } from '../../../components/basics/Label';
 import { Touchable } from '../../../components/basics/Touchable';
 import { SyncMarks } from '../../../components/feedback/SyncMarks';
 import { useMemberBadge } from '../../../hooks/useMemberBadge';
 import { useToday } from '../../../hooks/useNow';
 import { useSteadyValue } from '../../../hooks/useSteadyValue';
 import { useRecord, useWorkspace } from '../../../hooks/useWorkspace';
-import { formatDay, formatShortDay } from '../../../services/region';
+import { formatDay } from '../../../services/region';
 import { showMomentChooser } from '../../../stores/dialogs';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
-import { themedStyles } from '../../../theme/theme';
-import { RADIUS, SIZE, SPACE } from '../../../theme/tokens';
+import { SIZE, SPACE } from '../../../theme/tokens';
 import { dueDateQuestion } from '../due-questions';
-import { useIsOverdue } from '../hooks/useIsOverdue';
 import { showAssigneeMenu } from '../task-menus';
+import { DateBadge } from './DateBadge';
 
 interface Props {
   task: Shown<'task'>;
@@ -26,22 +24,10 @@ interface Props {
 
 const QUIET_ICON = SIZE.icon - SPACE.xs;
 
-const useStyles = themedStyles((colors) => ({
-  button: { alignItems: 'center' },
-  badge: {
-    paddingHorizontal: SPACE.sm - 2,
-    paddingVertical: SPACE.xs - 1,
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.line,
-  },
-  late: { borderColor: colors.danger },
-}));
+const styles = StyleSheet.create({ button: { alignItems: 'center' } });
 
 function DateButton({ task }: Props): ReactNode {
-  const styles = useStyles();
   const workspace = useWorkspace();
-  const isLate = useIsOverdue(task);
   useToday();
   const due = dueParts(task);
   return (
@@ -50,15 +36,7 @@ function DateButton({ task }: Props): ReactNode {
       onPress={() => showMomentChooser(dueDateQuestion(workspace, task))}
       style={styles.button}
     >
-      {due ? (
-        <View style={[styles.badge, isLate && styles.late]}>
-          <Label kind="tag" tone={isLate ? 'danger' : 'muted'}>
-            {formatShortDay(due.date)}
-          </Label>
-        </View>
-      ) : (
-        <Icon name="calendar" tone="outline" size={QUIET_ICON} />
-      )}
+      {due ? <DateBadge task={task} /> : <Icon name="calendar" tone="outline" size={QUIET_ICON} />}
     </Touchable>
   );
 }
@@ -71,7 +49,7 @@ function AssigneeButton({ task }: Props): ReactNode {
     <Touchable
       aria-label={`Assign ${task.title}${assignee ? `, now ${initials}, ${assignee}` : ''}`}
       onPress={() => showAssigneeMenu(workspace, task)}
-      style={useStyles().button}
+      style={styles.button}
     >
       {task.assigneeId ? (
         <Avatar memberId={task.assigneeId} />

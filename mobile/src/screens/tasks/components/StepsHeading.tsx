@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Label } from '../../../components/basics/Label';
+import { SmallLink } from '../../../components/basics/SmallLink';
 import type { Shown } from '../../../sync/view';
 import { layout } from '../../../theme/layout';
 import { themedStyles } from '../../../theme/theme';
 import { SIZE, SPACE } from '../../../theme/tokens';
+import { useSelection, useSelectionState } from '../selection/selection';
 import { DoneStepsToggle } from './DoneStepsToggle';
 import { ProgressBar } from './ProgressBar';
 
@@ -22,6 +24,8 @@ const useStyles = themedStyles((colors) => ({
 /** The line between a task's facts and its subtasks. */
 export function StepsHeading({ task }: { task: Shown<'task'> }): ReactNode {
   const styles = useStyles();
+  const selection = useSelection();
+  const isSelecting = useSelectionState(({ isOn }) => isOn);
   if (task.total === 0) {
     return (
       <View style={[styles.heading, styles.hint]}>
@@ -33,6 +37,11 @@ export function StepsHeading({ task }: { task: Shown<'task'> }): ReactNode {
     <View style={[layout.row, styles.heading]}>
       <ProgressBar done={task.done} total={task.total} />
       <DoneStepsToggle task={task} />
+      {isSelecting ? (
+        <SmallLink label="Close" onPress={() => selection.end()} />
+      ) : (
+        <SmallLink label="Select" onPress={() => selection.add()} />
+      )}
     </View>
   );
 }

@@ -15,8 +15,14 @@ const styles = StyleSheet.create({
   bin: { position: 'absolute', top: 0, bottom: 0, right: SPACE.xl, justifyContent: 'center' },
 });
 
+interface Props {
+  isEnabled: boolean;
+  onDelete: () => void;
+  children: ReactNode;
+}
+
 /** One gesture and one animated value a row, since a scrolling list mounts rows all the time. */
-export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; children: ReactNode }): ReactNode {
+export function SwipeToDelete({ isEnabled, onDelete, children }: Props): ReactNode {
   const offset = useSharedValue(0);
   const [showsBin, setShowsBin] = useState(false);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -36,6 +42,7 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
 
   // Leftward only, which leaves scrolling and the swipe that goes back alone.
   const swipe = Gesture.Pan()
+    .enabled(isEnabled)
     .activeOffsetX(-SPACE.md)
     .failOffsetY([-SPACE.md, SPACE.md])
     .onStart(() => scheduleOnRN(start))

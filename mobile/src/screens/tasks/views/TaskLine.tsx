@@ -14,6 +14,8 @@ import { OverdueStripe } from '../components/OverdueStripe';
 import { describeProgress } from '../components/ProgressBar';
 import { StepButtons } from '../components/StepButtons';
 import { TaskMeta } from '../components/TaskMeta';
+import { SelectableLine } from '../selection/SelectableLine';
+import { useSelectionState } from '../selection/selection';
 import { tick } from '../task-actions';
 import { lineStyles } from './line-styles';
 
@@ -48,6 +50,14 @@ function Belonging({ task }: Props): ReactNode {
 export function TaskLine({ task }: Props): ReactNode {
   const workspace = useWorkspace();
   const navigation = useNavigation();
+  const isSelecting = useSelectionState(({ isOn }) => isOn);
+  if (isSelecting) {
+    return (
+      <SelectableLine task={task}>
+        <Belonging task={task} />
+      </SelectableLine>
+    );
+  }
   const isDone = task.status === 'done';
   return (
     <>
