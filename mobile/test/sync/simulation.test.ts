@@ -24,7 +24,8 @@ it('replays a seed exactly', async () => {
 
 /** The server then treats a write as release 0.1.0 did. */
 const dropBase: Sabotage = (request) => {
-  if (request.data) request.data = JSON.stringify({ ...JSON.parse(request.data), base: undefined });
+  const withoutBase = (name: string, value: unknown) => (name === 'base' ? undefined : value);
+  if (request.data) request.data = JSON.stringify(JSON.parse(request.data), withoutBase);
 };
 
 it.each([
