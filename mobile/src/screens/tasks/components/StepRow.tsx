@@ -48,7 +48,7 @@ export const StepEditorRow = memo(function StepEditorRow({ id }: { id: string })
           />
         </View>
       ) : (
-        <TaskText task={task} label={`Rename ${task.title}`} isLight hasDateBadge onPress={() => setRenaming(true)} />
+        <TaskText task={task} verb="Rename" isLight hasDateBadge onPress={() => setRenaming(true)} />
       )}
       <StepButtons task={task} />
     </TaskShell>

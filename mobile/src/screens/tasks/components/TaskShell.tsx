@@ -33,13 +33,14 @@ const useStyles = themedStyles((colors) => ({
 }));
 
 interface TextProps extends MetaProps {
-  label?: string;
+  /** What a tap does, which screen readers hear before the row's own words. */
+  verb?: string;
   /** For a subtask inside its parent's card. */
   isLight?: boolean;
   onPress: () => void;
 }
 
-export function TaskText({ label, isLight, onPress, ...meta }: TextProps): ReactNode {
+export function TaskText({ verb, isLight, onPress, ...meta }: TextProps): ReactNode {
   const styles = useStyles();
   const selection = useSelection();
   const { task } = meta;
@@ -52,12 +53,8 @@ export function TaskText({ label, isLight, onPress, ...meta }: TextProps): React
   }
 
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      onLongPress={select}
-      style={[layout.grow, styles.text, isLight && styles.lightText]}
-    >
+    <Touchable onPress={onPress} onLongPress={select} style={[layout.grow, styles.text, isLight && styles.lightText]}>
+      {verb && <View role="img" aria-label={verb} />}
       <Label isStruck={task.status === 'done'} numberOfLines={4}>
         {task.title}
       </Label>
