@@ -40,7 +40,8 @@ export function ListQuickAdd({ kind, label, prompt, add, reveal }: Props): React
   function onAdd(lines: OutlineLine[], glance: Glance | undefined): Added {
     if (!list) throw new Refusal(409, 'Make a list first');
     const added = add(workspace, list.id, lines, glance);
-    reveal(added.ids.at(-1), () => showToast(`Added to “${list.name}”`, added.undo));
+    const message = `${lines.length > 1 ? `Added ${added.summary}` : 'Added'} to “${list.name}”`;
+    reveal(added.ids.at(-1), () => showToast(message, added.undo));
     return added;
   }
 
