@@ -52,6 +52,19 @@ export class LocalCopy {
     return overlay;
   }
 
+  /** The waiting writes that apply now, and would not without these. */
+  dependentsOf(keys: readonly string[]): QueuedWrite[] {
+    const [whole, without] = [this.overlayOf([]), this.overlayOf([])];
+    const dependents: QueuedWrite[] = [];
+    for (const entry of this.outbox.pending()) {
+      const applies = whole.replay(entry) !== undefined;
+      if (keys.includes(entry.key)) continue;
+      const wouldApply = without.replay(entry) !== undefined;
+      if (applies && !wouldApply) dependents.push(entry);
+    }
+    return dependents;
+  }
+
   /** For a write at the end of the queue, which costs only its own records. */
   commit(trial: Trial): void {
     this.overlay.commit(trial);

@@ -170,17 +170,8 @@ export class Workspace {
     this.refusals.submitOrKeep(gesture, glance);
   }
 
-  /** The waiting writes that apply now, and would not without these. */
   dependentsOf(keys: readonly string[]): QueuedWrite[] {
-    const [whole, without] = [this.copy.overlayOf([]), this.copy.overlayOf([])];
-    const dependents: QueuedWrite[] = [];
-    for (const entry of this.outbox.pending()) {
-      const applies = whole.replay(entry) !== undefined;
-      if (keys.includes(entry.key)) continue;
-      const wouldApply = without.replay(entry) !== undefined;
-      if (applies && !wouldApply) dependents.push(entry);
-    }
-    return dependents;
+    return this.copy.dependentsOf(keys);
   }
 
   /** Gives up on waiting writes. */
@@ -244,6 +235,7 @@ export class Workspace {
     if (this.replica.feed !== feed) return;
     this.cache.startOver();
     this.savedCount = 0;
+    this.copy.replay();
   }
 
   private correctClock(offset: number): void {
