@@ -27,7 +27,8 @@ export class Person {
 
   async act() {
     const { workspace, client } = this.phone;
-    if (!workspace || workspace.store.getState().ended) return;
+    const { ended, hasCurrent } = workspace?.store.getState() ?? {};
+    if (!workspace || ended || !hasCurrent) return;
     const { world, intent } = this.stage;
     const undos = this.undos.get(workspace) ?? [];
     this.undos.set(workspace, undos);
