@@ -111,5 +111,9 @@ test('on a new database the same email can bring its copy over, and nobody else 
   await phone.tap('Bring them over');
   await phone.tap('Back');
   await expect.poll(() => phone.titles('task')).toEqual(['Book the van']);
+  await expect.poll(() => phone.stored()).toContain('wasOffered');
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.choose('Sign out');
   await expect.poll(() => phone.stored()).not.toContain(own.household.id);
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { eventRules } from './calendar/event-rules.ts';
-import { instantSchema } from './field-schemas.ts';
+import { instantSchema, keptTextsSchema } from './field-schemas.ts';
 import { listRules } from './lists/list-rules.ts';
 import type { EntityName, Fields, Stored, WritableEntity } from './records.ts';
 import { shoppingItemRules } from './shopping/item-rules.ts';
@@ -48,7 +48,9 @@ export function findRules(entity: string): EntityRules<WritableEntity> | undefin
 
 export function fieldsSchemas(entity: WritableEntity): Record<'create' | 'patch' | 'putBack', z.ZodType<Patch>> {
   const { createFields, patchFields, copiedFields } = ENTITY_RULES[entity];
-  const putBack = z.object({ ...createFields.shape, ...copiedFields, createdAt: instantSchema }).partial();
+  const putBack = z
+    .object({ ...createFields.shape, ...copiedFields, createdAt: instantSchema, keptTexts: keptTextsSchema })
+    .partial();
   return { create: createFields, patch: patchFields, putBack };
 }
 

@@ -69,6 +69,21 @@ export const orderSchema = z.number().min(-MAX_ORDER).max(MAX_ORDER);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
+export const phoneNameSchema = z.string().regex(/^[\w-]{1,40}$/);
+
+export const keptTextsSchema = z
+  .array(
+    z.object({
+      field: z.string(),
+      value: z.union([z.string(), z.number()]),
+      by: idSchema,
+      phone: phoneNameSchema.optional(),
+      typedAt: instantSchema,
+      keptAt: instantSchema,
+    }),
+  )
+  .max(LIMITS.keptTextsPerRecord);
+
 /** Any of the fields, or `deleted`: true deletes, and false is Undo. */
 export function patchOf(fields: z.ZodObject): z.ZodObject {
   return fields.extend({ deleted: z.boolean() }).partial();

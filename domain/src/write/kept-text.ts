@@ -7,7 +7,7 @@ import { Refusal } from '../refusal.ts';
 import type { Editable } from './access.ts';
 import type { WriteContext } from './draft.ts';
 import type { Command, TypedField } from './entity-rules.ts';
-import { isFromSamePhone, seenUpTo, unseenChangeOf } from './history.ts';
+import { isFromSamePhone, isLater, seenUpTo, unseenChangeOf } from './history.ts';
 import { isEmptyValue } from './unseen-work.ts';
 
 export const KEPT_TEXT_COMMAND = 'settle-text';
@@ -56,6 +56,19 @@ export function keptTextsAfter(
     throw new Refusal(409, `This ${rulesOf(record.entity).label} has too many other versions. Deal with those first`);
   }
   return texts;
+}
+
+/** A record's kept texts, with those of a phone's copy that the server has lost. */
+export function keptTextsWith(context: WriteContext, record: Editable, copied: readonly KeptText[]): KeptText[] {
+  const { typedFields, patchFields } = rulesOf(record.entity);
+  const { keptTexts } = record.fields;
+  const isLost = ({ field, value }: KeptText): boolean =>
+    Object.hasOwn(typedFields, field) &&
+    patchFields.safeParse({ [field]: value }).success &&
+    value !== valueOf(record, field) &&
+    !keptTexts.some((kept) => kept.field === field && kept.value === value);
+  const lost = isLater(context, record, 'keptTexts') ? copied.filter(isLost) : [];
+  return [...keptTexts, ...lost].slice(0, LIMITS.keptTextsPerRecord);
 }
 
 /** Both texts in one field. Numbers cannot be joined. */

@@ -6,6 +6,7 @@ import { orRefusal, Refusal } from '../refusal.ts';
 import { latest, requireVisible, type Editable } from './access.ts';
 import type { Draft } from './draft.ts';
 import { DELETED, unseenChangeOf, unseenChangesOf } from './history.ts';
+import { keptTextsWith } from './kept-text.ts';
 import { create, patch } from './merge.ts';
 
 type Copy = Edits<WritableEntity>;
@@ -40,11 +41,14 @@ function apply(draft: Draft, entity: WritableEntity, id: string, sent: Copy): vo
   const rules = rulesOf(entity);
   const copy = only(sent, (name) => !rules.unfitInCopy?.(draft, sent).includes(name));
   const before = draft.get(id) && requireVisible(draft, entity, id);
+  const mayEdit = !before || !(orRefusal(() => rules.permit?.(draft, before)) instanceof Refusal);
   if (!before) remake(draft, entity, id, copy);
-  else if (!(orRefusal(() => rules.permit?.(draft, before)) instanceof Refusal)) update(draft, before, copy);
+  else if (mayEdit) update(draft, before, copy);
 
   const record = requireVisible(draft, entity, id);
-  if (record.state === 'live') rules.afterPutBack?.(draft, record, before, copy);
+  if (record.state !== 'live') return;
+  if (mayEdit) draft.derive(record, { keptTexts: keptTextsWith(draft.context, record, copy.keptTexts ?? []) });
+  rules.afterPutBack?.(draft, latest(draft, record), before, copy);
 }
 
 function remake(draft: Draft, entity: WritableEntity, id: string, copy: Copy): void {

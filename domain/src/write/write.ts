@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../field-schemas.ts';
+import { idSchema, instantSchema, phoneNameSchema } from '../field-schemas.ts';
 import { LIMITS } from '../limits.ts';
 import type { Edits, WritableEntity } from '../records.ts';
 
@@ -52,7 +52,7 @@ function byId<Value>(value: z.ZodType<Value>): z.ZodType<Record<string, Value>> 
 }
 
 const baseSchema = z.strictObject({
-  phone: z.string().regex(/^[\w-]{1,40}$/),
+  phone: phoneNameSchema,
   cursor: positionSchema,
   ahead: byId(positionSchema).optional(),
   masked: byId(z.record(z.string(), positionSchema)).optional(),

@@ -42,14 +42,14 @@ function recordsToBring(old: Workspace, fresh: Workspace): LostRecord[] {
   });
 }
 
-/** Offers a copy that no server knows any more to a new household. The copy goes once the user has dealt with it. */
-export async function offerToBringOver(old: Workspace, fresh: Workspace): Promise<void> {
+/** Offers a copy that no server knows any more to a new household, and calls back once that has been dealt with. */
+export async function offerToBringOver(old: Workspace, fresh: Workspace, onDone: () => void): Promise<void> {
   await old.read();
   const stop = fresh.recovery.store.subscribe(({ closed }, before) => {
     if (closed === before.closed) return;
     stop();
     for (const refused of old.outbox.refusals()) fresh.outbox.markRefused(refused);
-    void old.forget();
+    onDone();
   });
   await fresh.recovery.begin({
     cause: 'newServer',

@@ -8,6 +8,8 @@ const MARK = 'kept-for';
 
 export interface KeptCopy extends Identity {
   email: string;
+  /** It has been offered to a new household. It still has what was not brought over, in case its server returns. */
+  wasOffered?: boolean;
 }
 
 export function keepCopy(copy: KeptCopy): Promise<void> {

@@ -32,7 +32,13 @@ async function openWorkspace(
 async function takeUpCopies(kept: KeptCopy[], workspace: Workspace, token: string): Promise<void> {
   for (const copy of kept) {
     if (workspacePrefix(copy) === workspacePrefix(workspace.identity)) await unmarkCopy(copy);
-    else await offerToBringOver(deviceWorkspace(copy, token), workspace);
+    else if (!copy.wasOffered) {
+      await offerToBringOver(
+        deviceWorkspace(copy, token),
+        workspace,
+        () => void keepCopy({ ...copy, wasOffered: true }),
+      );
+    }
   }
 }
 
@@ -112,9 +118,14 @@ async function expireSession(): Promise<void> {
   await Promise.all([workspace?.forgetRecords(), notifier.clear()]);
 }
 
+async function forgetOfferedCopies({ email, token }: Account): Promise<void> {
+  for (const copy of await copiesKeptFor(email)) if (copy.wasOffered) await deviceWorkspace(copy, token).forget();
+}
+
 export async function forgetAccount(): Promise<void> {
-  const { workspace } = useSession.getState();
+  const { account, workspace } = useSession.getState();
   useSession.setState({ account: undefined, workspace: undefined, notice: undefined });
   await Promise.all([writeAccount(undefined), workspace?.forget(), notifier.clear()]);
   resetPreferences(null);
+  if (account) await forgetOfferedCopies(account);
 }
