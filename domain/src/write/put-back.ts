@@ -5,7 +5,7 @@ import { changedFields, type Edits, type WritableEntity } from '../records.ts';
 import { orRefusal, Refusal } from '../refusal.ts';
 import { latest, requireVisible, type Editable } from './access.ts';
 import type { Draft } from './draft.ts';
-import { DELETED, unseenChangeOf, unseenChangesOf } from './history.ts';
+import { DELETED, isFromSamePhone, unseenChangeOf, unseenChangesOf } from './history.ts';
 import { keptTextsWith } from './kept-text.ts';
 import { create, patch } from './merge.ts';
 
@@ -75,7 +75,12 @@ function update(draft: Draft, record: Editable, copy: Copy): void {
     unseenChangesOf(context, record, name).some(({ replaced }) =>
       isEqual(replaced[name]?.value, Reflect.get(copy, name)),
     );
-  const news = changedFields(record.fields, copy).filter((name) => !isOld(name));
+  // What this phone has written since came after its copy, whatever its clock said.
+  const writtenSince = record.history
+    .filter((entry) => isFromSamePhone(context, entry) && entry.lostUntil === undefined)
+    .filter(({ at = 0 }) => at > (context.lostUntil ?? 0))
+    .flatMap(({ replaced }) => Object.keys(replaced));
+  const news = changedFields(record.fields, copy).filter((name) => !isOld(name) && !writtenSince.includes(name));
   const linked = linkedFields.filter((group) => group.some((name) => news.includes(name) && name in patchFields.shape));
   const sent = only(copy, (name) => name in patchFields.shape && [...news, ...linked.flat()].includes(name));
   patch(draft, latest(draft, record), sent);
