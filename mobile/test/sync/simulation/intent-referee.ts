@@ -100,6 +100,8 @@ export class IntentReferee {
       const isHidden = is?.hasLock && was?.hasLock === false;
       const isUnmade = was && !is && this.unsentRecords.get(typed.recordId!) === phone;
       if (wasCutShort || !(isHidden || isUnmade)) continue;
+      // Someone who leaves a duplicate in a shared list has hidden a record, and not its words.
+      if (idsShowing(after, text).some((id) => !after.get(id)!.hasLock)) continue;
       if (typed.phone === phone && !typed.mayHaveLeft) typed.meantPrivate = true;
       if (typed.sharedOn.get(phone) === 'unsent') typed.sharedOn.delete(phone);
     }
