@@ -179,13 +179,14 @@ export class Editor {
     const refusals = this.outbox.refusals().filter((refused) => refused.key.startsWith(key));
     for (const refused of refusals) this.outbox.discard(refused.key);
     const last = this.outbox.pending().at(-1);
-    if (last?.key === key && last.unsent && last.write === write) this.outbox.discard(key);
-    else if (!refusals.some((refused) => refused.key === key)) {
-      const gesture: Gesture = { op: 'takeBack', entity: write.entity, ids: idsNamedBy(write), of: key };
-      const undo = { ...this.writeFor(gesture), private: wasInPrivate || undefined };
-      this.enqueue(this.entryFor(undo, copiesFor(key, edits)));
+    const isLastUnsent = last?.key === key && last.unsent && last.write === write;
+    if (isLastUnsent || refusals.some((refused) => refused.key === key)) {
+      this.outbox.discard(key);
+      return this.copy.replaySoon();
     }
-    this.copy.replay();
+    const gesture: Gesture = { op: 'takeBack', entity: write.entity, ids: idsNamedBy(write), of: key };
+    const undo = { ...this.writeFor(gesture), private: wasInPrivate || undefined };
+    this.enqueue(this.entryFor(undo, copiesFor(key, edits)));
   }
 }
 

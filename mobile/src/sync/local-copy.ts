@@ -9,7 +9,8 @@ import { View } from './view';
 /** What this phone shows: the server's records with its queue on top, kept in step with both. */
 export class LocalCopy {
   readonly view: View;
-  overlay: Overlay;
+  private current: Overlay;
+  private mustReplay = false;
   /** Records that the replica has news of, and the view has not. */
   private readonly staleIds = new Set<string>();
   private shownCursor = 0;
@@ -21,8 +22,13 @@ export class LocalCopy {
     private readonly userId: string,
     private readonly onShown: () => void,
   ) {
-    this.overlay = this.overlayOf([]);
+    this.current = this.overlayOf([]);
     this.view = new View(this.overlay);
+  }
+
+  get overlay(): Overlay {
+    if (this.mustReplay) this.replay();
+    return this.current;
   }
 
   get isStale(): boolean {
@@ -73,8 +79,9 @@ export class LocalCopy {
 
   /** For any other change, in the queue or under it. */
   replay(): void {
-    const old = this.overlay;
-    this.overlay = this.overlayOf(this.outbox.pending());
+    const old = this.current;
+    this.mustReplay = false;
+    this.current = this.overlayOf(this.outbox.pending());
     this.shownCursor = this.replica.feed.settledCursor;
     for (const { records, pendingIds } of [old, this.overlay]) {
       for (const { id } of records.own()) this.staleIds.add(id);
@@ -83,6 +90,12 @@ export class LocalCopy {
     const ids = [...this.staleIds];
     this.staleIds.clear();
     this.show(ids);
+  }
+
+  /** Within `gather`, many writes can leave the queue for the cost of one replay. */
+  replaySoon(): void {
+    if (this.isGathering) this.mustReplay = true;
+    else this.replay();
   }
 
   /** Tells the screens once of all that the work changes. */

@@ -10,6 +10,8 @@ export interface Loss {
   /** The last place in the feed that was lost. */
   until: number;
   noticedAt: number;
+  /** What went private in the lost stretch has been made so again. */
+  hasHidden?: boolean;
   /** The user has chosen to put them back, so the rest follow as soon as they can. */
   isAccepted?: boolean;
   records: LostRecord[];

@@ -25,8 +25,6 @@ export class Recovery {
   /** `closed` counts the losses that have been dealt with. */
   readonly store = createStore<{ offer?: Offer; closed: number }>(() => ({ closed: 0 }));
   private loss: Loss | undefined;
-  /** Whether what went private in the lost stretch has been made so again. */
-  private hasHidden = false;
   private readonly prefix: string;
   private readonly storage: KeyValueStorage;
   private readonly timer: Timer;
@@ -45,7 +43,7 @@ export class Recovery {
 
   /** Until then the queue waits, so that nothing goes ahead of the privacy changes. */
   get isHoldingQueue(): boolean {
-    return this.loss?.cause === 'wentBack' && !this.hasHidden;
+    return this.loss?.cause === 'wentBack' && !this.loss.hasHidden;
   }
 
   async load(): Promise<void> {
@@ -57,7 +55,6 @@ export class Recovery {
   async begin(loss: Loss): Promise<void> {
     const byId = new Map([...(this.loss?.records ?? []), ...loss.records].map((record) => [record.id, record]));
     this.setLoss({ ...loss, records: [...byId.values()] });
-    this.hasHidden = false;
     this.sentEffects.clear();
     await this.save();
   }
@@ -66,7 +63,7 @@ export class Recovery {
   noteChange(): void {
     const { feed, isLoading } = this.parts.copy.replica;
     if (!this.loss || !feed.isWhole || isLoading) return;
-    if (!this.hasHidden) this.review();
+    if (!this.loss.hasHidden) this.review();
     else if (!this.timer.isSet) this.timer.set(REVIEW_DELAY_MS, () => this.review());
   }
 
@@ -89,8 +86,8 @@ export class Recovery {
     const { copy, outbox, refusals } = this.parts;
     if (!this.loss || !copy.replica.feed.isWhole) return;
     if (copy.isStale) copy.replay();
-    if (!this.hasHidden) {
-      this.hasHidden = true;
+    if (!this.loss.hasHidden) {
+      this.setLoss({ ...this.loss, hasHidden: true });
       refusals.holdWhatFollows(this.loss.records.map(({ id }) => id));
       this.send(this.plan(this.exposed(this.loss.records)).ready);
     }

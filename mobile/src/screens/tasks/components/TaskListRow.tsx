@@ -6,6 +6,7 @@ import { Avatar } from '../../../components/basics/Avatar';
 import { Icon } from '../../../components/basics/Icon';
 import { Touchable } from '../../../components/basics/Touchable';
 import { SyncMarks } from '../../../components/feedback/SyncMarks';
+import { UnfinishedNote } from '../../../components/feedback/UnfinishedNote';
 import { CardPart } from '../../../components/layout/CardPart';
 import { SectionHeading } from '../../../components/lists/SectionHeading';
 import { useSteadyValue } from '../../../hooks/useSteadyValue';
@@ -67,6 +68,7 @@ function DoneHeading(): ReactNode {
   return (
     <Touchable aria-expanded={showsDone} onPress={() => usePreferences.setState({ showsDone: !showsDone })}>
       <SectionHeading title="Done" count={count} tone="done">
+        <UnfinishedNote />
         <Icon name={showsDone ? 'chevron-up' : 'chevron-down'} tone="action" />
       </SectionHeading>
     </Touchable>
