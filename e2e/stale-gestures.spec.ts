@@ -50,6 +50,7 @@ test('a list deleted offline stays when the partner has added to it', async ({ a
   await ana.choose('Delete list');
   await ben.add('Add a task', 'Bins');
   await ben.settled();
+  await expect(ana.button('Undo')).toBeHidden();
   await ana.goOnline();
   await ana.tap(/1 edit not saved/);
   await expect(ana.text('Not saved: Ben Roy added to this list meanwhile, so it was kept')).toBeVisible();

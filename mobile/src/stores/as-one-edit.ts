@@ -16,7 +16,7 @@ export interface Creation<E extends WritableEntity> {
   fields: Edits<E>;
 }
 
-/** Taking a write back replays the queue, which is too slow to do for each line of a long paste. */
+/** Past this many, one deletion does the job of an Undo for each line. */
 const MOST_TAKEN_BACK = 50;
 
 /** A part that can no longer be undone does not hold up the others, and is reported once they are. */

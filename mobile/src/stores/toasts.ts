@@ -2,7 +2,7 @@ import { Refusal } from '@couples/domain';
 import { create } from 'zustand';
 import { announce } from '../services/web-quirks';
 
-const SHOWN_MS = { plain: 4000, withUndo: 8000 };
+export const SHOWN_MS = { plain: 4000, withUndo: 8000 };
 
 interface Toast {
   message: string;

@@ -233,6 +233,8 @@ export class Workspace {
     }
     // A newer connection may have done this while the records were being stored.
     if (this.replica.feed !== feed) return;
+    // An answer still on its way would bring back what the server no longer has.
+    this.sender.restart();
     this.cache.startOver();
     this.savedCount = 0;
     this.copy.replay();
