@@ -115,8 +115,11 @@ test('going offline and a refusal move no row or control, and hide none', async 
   await ana.setOffline(false);
   await expect(ana.button(/^1 edit not saved/)).toBeVisible();
   await expect.poll(() => placesOf(everything)).toEqual(places);
-  await ana.page.mouse.wheel(0, 1000);
-  await expect(ana.row('task', 'Task 11')).toBeInViewport({ ratio: 1 });
+  await expect(async () => {
+    await ana.page.mouse.move(195, 400);
+    await ana.page.mouse.wheel(0, 1000);
+    await expect(ana.row('task', 'Task 11')).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass();
   await ana.checkbox('Task 11').click({ trial: true });
 });
 

@@ -93,6 +93,10 @@ export class IntentReferee {
     for (const [text, typed] of this.texts) {
       const [was, is] = [before, after].map((sight) => sight.get(typed.recordId ?? ''));
       const hasSeen = typed.seenOn.has(phone);
+      // A draft carries on from the person's own text, even if that has been set aside since the draft began.
+      const isTypedOver = deed.typed.length > 0 && !deed.typed.includes(text) && typed.phone === phone;
+      if (isTypedOver && begun !== before && begun.get(deed.targetId ?? '')?.texts.includes(text))
+        typed.mayVanish = true;
       if (hasSeen && removed.has(text)) typed.mayVanish = true;
       for (const id of [...idsShowing(before, text), ...idsShowing(after, text)]) typed.shownIn.add(id);
       if (hasSeen && [...typed.shownIn].some((id) => this.isNewlyShared(id, deed))) this.noteShared(phone, [text]);
