@@ -151,6 +151,22 @@ describe('going private covers what is unsent', () => {
     },
   );
 
+  it.each(['sent', 'unsent'])('for a task, itself %s, moved out of a list whose sharing is unsent', async (state) => {
+    const { a, b, wait } = await twoPhones();
+    const plans = newList(a.workspace, 'Plans', false);
+    await wait();
+    if (state === 'unsent') await a.goOffline();
+    const [id] = addToList(a.workspace, plans, ['A kitten', 'Bins']);
+    a.addSteps('A kitten', 'Basket');
+    await wait();
+    await a.goOffline();
+    setShared(a.workspace, plans, true);
+    moveTo(a.workspace, id, newList(a.workspace, 'Mine', false));
+    await a.reconnect();
+    expect(b.heard()).not.toMatch(/kitten|Basket/);
+    expect([b.task('Bins').listId, a.titles('A kitten'), a.told()]).toEqual([plans, ['Basket'], []]);
+  });
+
   it('but leaves the partner’s task alone if it was moved out first', async () => {
     const { a, b, wait, toDo } = await twoPhones();
     const plans = newList(a.workspace, 'Plans', true);

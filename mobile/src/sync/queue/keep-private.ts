@@ -28,6 +28,10 @@ function areAllPrivate(records: RecordSource, { write }: QueuedWrite): boolean {
   return idsNamedBy(write).every((id) => isPrivate(records, id));
 }
 
+function namesAny({ write }: QueuedWrite, ids: ReadonlySet<string>): boolean {
+  return idsNamedBy(write).some((id) => ids.has(id));
+}
+
 function marked(entry: QueuedWrite): QueuedWrite {
   return entry.write.private ? entry : { ...entry, write: { ...entry.write, private: true } };
 }
@@ -50,7 +54,6 @@ export function hiddenBy({ edits, after }: Trial, before: RecordSource): string[
  */
 export function keptPrivate(entries: readonly QueuedWrite[], start: Overlay, end: RecordSource): QueuedWrite[] {
   const exposed = exposedIds(entries, start, end);
-  const isCovered = ({ write }: QueuedWrite): boolean => idsNamedBy(write).some((id) => exposed.has(id));
   const replacements = new Map<QueuedWrite, QueuedWrite | undefined>();
   const hiderKeys = new Set(entries.filter((entry) => entry.hides && areAllPrivate(end, entry)).map(({ key }) => key));
 
@@ -62,23 +65,34 @@ export function keptPrivate(entries: readonly QueuedWrite[], start: Overlay, end
   }
 
   const direct = withReplacements(entries, replacements).map((entry) =>
-    isCovered(entry) && areAllPrivate(end, entry) ? asIfPrivateAllAlong(entry, end) : entry,
+    namesAny(entry, exposed) && areAllPrivate(end, entry) ? asIfPrivateAllAlong(entry, end) : entry,
   );
   const hiders = direct.filter(({ key }) => hiderKeys.has(key));
   const others = direct.filter(({ key }) => !hiderKeys.has(key));
-  return withMarks(hidersFirst({ hiders, others, isCovered }, start, end), start);
+  return withMarks(hidersFirst({ hiders, others, exposed }, start, end), start);
 }
 
 /** Records that end up private, and that some write would leave shared. */
 function exposedIds(entries: readonly QueuedWrite[], start: Overlay, end: RecordSource): Set<string> {
   const overlay = start.branch();
+  const endingPrivate = new Set(entries.flatMap(({ write }) => idsNamedBy(write)).filter((id) => isPrivate(end, id)));
   const exposed = new Set<string>();
   for (const entry of entries) {
-    overlay.replay(entry);
+    const trial = overlay.tryOut(entry);
+    if (!(trial instanceof Refusal)) {
+      for (const id of sharedBy(trial, overlay.records, endingPrivate)) exposed.add(id);
+      overlay.commit(trial);
+    }
     for (const id of idsNamedBy(entry.write))
-      if (isPrivate(end, id) && !isPrivate(overlay.records, id)) exposed.add(id);
+      if (endingPrivate.has(id) && !isPrivate(overlay.records, id)) exposed.add(id);
   }
   return exposed;
+}
+
+/** Those of `ids` that a tried write would show to the others, also by sharing what holds them. */
+function sharedBy({ entry, after }: Trial, before: RecordSource, ids: ReadonlySet<string>): string[] {
+  const isShared = (id: string): boolean => isPrivate(before, id) && !isPrivate(after, id);
+  return idsNamedBy(entry.write).some(isShared) ? [...ids].filter(isShared) : [];
 }
 
 /** Going private clears some fields, such as who else a record is for, and a private record refuses to have them set. */
@@ -98,20 +112,24 @@ interface Unordered {
   /** The writes that take records out of sight. */
   hiders: QueuedWrite[];
   others: QueuedWrite[];
-  isCovered(entry: QueuedWrite): boolean;
+  exposed: ReadonlySet<string>;
 }
 
 /** Each hider goes as early as it can: after what it needs, and after what is to stay shared has moved out. */
-function hidersFirst({ hiders, others, isCovered }: Unordered, start: Overlay, end: RecordSource): QueuedWrite[] {
+function hidersFirst({ hiders, others, exposed }: Unordered, start: Overlay, end: RecordSource): QueuedWrite[] {
   const overlay = start.branch();
   const ordered: QueuedWrite[] = [];
 
-  function firstReady(entries: QueuedWrite[], mayGo: (entry: QueuedWrite) => boolean): Trial | undefined {
+  function firstReady(
+    entries: QueuedWrite[],
+    isRight: (trial: Trial) => boolean,
+    waiting: ReadonlySet<string> = new Set(),
+  ): Trial | undefined {
     const passedOver = new Set<string>();
     for (const entry of entries) {
       const ids = idsNamedBy(entry.write);
-      const trial = mayGo(entry) && !ids.some((id) => passedOver.has(id)) ? overlay.tryOut(entry) : undefined;
-      if (trial && !(trial instanceof Refusal) && (entries === others || hidesRightly(trial))) return trial;
+      const trial = ids.some((id) => waiting.has(id) || passedOver.has(id)) ? undefined : overlay.tryOut(entry);
+      if (trial && !(trial instanceof Refusal) && isRight(trial)) return trial;
       for (const id of ids) passedOver.add(id);
     }
     return undefined;
@@ -125,8 +143,8 @@ function hidersFirst({ hiders, others, isCovered }: Unordered, start: Overlay, e
 
   while (hiders.length > 0) {
     const trial =
-      firstReady(hiders, () => true) ??
-      firstReady(others, (entry) => !isCovered(entry)) ??
+      firstReady(hiders, hidesRightly) ??
+      firstReady(others, (other) => sharedBy(other, overlay.records, exposed).length === 0, exposed) ??
       firstReady(others, () => true);
     if (!trial) break;
     overlay.commit(trial);
