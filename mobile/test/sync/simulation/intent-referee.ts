@@ -68,6 +68,8 @@ export interface Deed {
   targetId?: string;
   /** The app was killed before the edit was surely stored. */
   wasCutShort: boolean;
+  /** A copy that is put back loses to anything later, so it takes back no choice to share. */
+  isPutBack: boolean;
 }
 
 /**
@@ -84,7 +86,7 @@ export class IntentReferee {
   noteDeed(deed: Deed) {
     const { phone, begun, before, after, wasCutShort } = deed;
     for (const text of deed.typed) this.noteTyped(text, deed);
-    for (const { texts } of begun.values()) for (const text of texts) this.texts.get(text)?.seenOn.add(phone);
+    for (const { texts } of begun.values()) this.noteSeen(phone, texts);
     for (const [id, { holderId }] of after) {
       if (holderId) this.holders.set(id, (this.holders.get(id) ?? new Set<string>()).add(holderId));
     }
@@ -107,8 +109,12 @@ export class IntentReferee {
       // Someone who leaves a duplicate in a shared list has hidden a record, and not its words.
       if (idsShowing(after, text).some((id) => !after.get(id)!.hasLock)) continue;
       if (typed.phone === phone && !typed.mayHaveLeft) typed.meantPrivate = true;
-      if (typed.sharedOn.get(phone) === 'unsent') typed.sharedOn.delete(phone);
+      if (typed.sharedOn.get(phone) === 'unsent' && !deed.isPutBack) typed.sharedOn.delete(phone);
     }
+  }
+
+  noteSeen(phone: Client, texts: string[]) {
+    for (const text of texts) this.texts.get(text)?.seenOn.add(phone);
   }
 
   noteShared(phone: Client, texts: string[]) {

@@ -43,6 +43,8 @@ export class Person {
       ...this.recoveryChoices(workspace),
       [12, () => undos.pop()?.()],
     ];
+    const putBackCount = () => workspace.outbox.pending().filter(({ write }) => write.op === 'putBack').length;
+    const earlierPutBacks = putBackCount();
     const act = world.pick(choices.flatMap(([weight, each]) => Array(weight).fill(each)));
     const result = orRefusal<Applied | undefined>(act);
     trace(
@@ -68,6 +70,7 @@ export class Person {
       typed: result instanceof Refusal ? [] : typed,
       targetId: finished?.id,
       wasCutShort: this.phone.isDoomed,
+      isPutBack: putBackCount() > earlierPutBacks,
     });
     await new Promise(setImmediate);
   }
@@ -108,6 +111,11 @@ export class Person {
       intent.noteGivenUp(textsIn(waiting.map(({ write }) => write)));
       workspace.discard(waiting.map(({ key }) => key));
     };
+    const restore = () => {
+      if (!deleted) return undefined;
+      intent.noteSeen(this.phone.client, textsIn(deleted.fields));
+      return restoreRecord(workspace, deleted);
+    };
     return [
       [2, () => refusals.retry(card)],
       [1, () => refusals.retry(outbox.refusals())],
@@ -115,7 +123,7 @@ export class Person {
       [2, overrule],
       [1, dismiss],
       [1, discard],
-      [2, () => deleted && restoreRecord(workspace, deleted)],
+      [2, restore],
       [1, () => deleted && eraseRecord(workspace, deleted)],
     ];
   }
