@@ -66,8 +66,14 @@ export class Database {
       const callbacks: (() => void)[] = [];
       // IMMEDIATE waits for an operator's command that is writing, where a later upgrade of the lock would fail.
       const begin = (): Promise<void> => sql.send(this.isSqlite ? 'BEGIN IMMEDIATE' : 'BEGIN');
+      const earlierParts: (() => void)[][] = [];
       const pause = async (until?: Promise<void>): Promise<void> => {
-        if (!this.isSqlite) return setImmediate().then(() => until);
+        if (!this.isSqlite) {
+          if (callbacks.length > 0) earlierParts.push(callbacks.splice(0));
+          await sql.settle();
+          await setImmediate();
+          return until;
+        }
         await sql.send('COMMIT');
         for (const callback of callbacks.splice(0)) callback();
         await this.stepAside(until);
@@ -83,6 +89,11 @@ export class Database {
         // A full disk or a lost connection has rolled back already, and the first error is the one to report.
         await sql.query('ROLLBACK').catch(() => undefined);
         throw error;
+      }
+      // PostgreSQL commits all parts at once, and telling of them in one go would hold up everyone else.
+      for (const part of earlierParts) {
+        for (const callback of part) callback();
+        await setImmediate();
       }
       for (const callback of callbacks) callback();
       return result;
